@@ -15,7 +15,10 @@ module.exports = function withOfflineRelease(config) {
   return withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      const releaseDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
+      const releaseDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        'app/src/release',
+      );
       await fs.mkdir(releaseDirectory, { recursive: true });
       await fs.writeFile(path.join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
       return modConfig;
