@@ -55,6 +55,7 @@ export const colors = {
   onLeather: '#F0DFBC',
   snapLight: '#57493A',
   snapDark: '#2B2219',
+  snapRim: '#8F7442',
 
   toast: '#211A11',
   highlight: 'rgba(255, 255, 255, 0.22)',
@@ -82,7 +83,7 @@ export const sizes = {
   search: 48,
   field: 52,
   row: 60,
-  sticker: 62,
+  sticker: 64,
   grommet: 82,
   snap: 40,
   tabBar: 80,
@@ -101,6 +102,7 @@ export const sizes = {
 
 export const boxShadows = {
   raised: '0 2px 4px rgba(0, 0, 0, 0.35)',
+  label: '0 4px 4px -2px rgba(0, 0, 0, 0.4)',
   floating: '0 6px 14px rgba(0, 0, 0, 0.45)',
   button: 'inset 0 1px 0 rgba(255, 255, 255, 0.25), 0 2px 3px rgba(0, 0, 0, 0.3)',
   brass: 'inset 0 8px 8px rgba(250, 231, 168, 0.6), inset 0 -8px 8px rgba(207, 162, 69, 0.8)',
@@ -145,7 +147,9 @@ export const textVariants = {
   amount: { fontSize: 19, lineHeight: 24, fontWeight: '800', maxScale: 2 },
   amountSmall: { fontSize: 16.5, lineHeight: 22, fontWeight: '800', maxScale: 2 },
   counter: { fontSize: 31, lineHeight: 38, fontWeight: '800', maxScale: 1.1 },
-  stickerDay: { fontSize: 22, lineHeight: 24, fontWeight: '800', maxScale: 1.1 },
+  counterSmall: { fontSize: 16, lineHeight: 20, fontWeight: '800', maxScale: 1.1 },
+  stickerDay: { fontSize: 21, lineHeight: 23, fontWeight: '800', maxScale: 1.1 },
+  stickerYear: { fontSize: 10, lineHeight: 11, fontWeight: '700', maxScale: 1.1 },
   stickerLabel: {
     fontSize: 11,
     lineHeight: 13,

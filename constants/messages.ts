@@ -1,6 +1,5 @@
 export const STORAGE_ERROR_MESSAGE = "Couldn't save. Try again.";
 export const SHARE_ERROR_MESSAGE = "Couldn't open the share sheet. Try again.";
-export const NO_MATCHES_MESSAGE = 'No matches.';
 
 /** Indexed by `Weekday`. */
 export const WEEKDAY_NAMES = [
@@ -11,4 +10,19 @@ export const WEEKDAY_NAMES = [
   'Thursday',
   'Friday',
   'Saturday',
+] as const;
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
 ] as const;

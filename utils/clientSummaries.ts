@@ -1,11 +1,12 @@
 import type { JoinedProject } from '@/types/model';
+import type { AmountFormatter } from './amountFormat';
 import { getClientKey } from './clientKey';
 import { groupBy } from './groupBy';
 import { compareNewestFirst } from './projectOrder';
 import { getSubtotal, sumOwedAmounts, type Subtotal } from './projectTotals';
 import { filterBySearch } from './searchText';
 
-const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 4;
 
 export interface ClientSummary {
   id: string;
@@ -56,4 +57,13 @@ export function suggestClientNames(clientNames: string[], text: string): string[
   return filterBySearch(clientNames, text, (name) => [name])
     .slice(0, MAX_SUGGESTION_COUNT)
     .filter((name) => getClientKey(name) !== typedKey);
+}
+
+/** Returns null when the client owes exactly the invoiced amount, which is displayed already. */
+export function describeOwedAmount(
+  { owedMinor, invoiced }: ClientSummary,
+  formatter: AmountFormatter,
+): string | null {
+  if (owedMinor === invoiced.amountMinor) return null;
+  return owedMinor === 0 ? 'All invoices paid' : `Still owes ${formatter.formatAmount(owedMinor)}`;
 }

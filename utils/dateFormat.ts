@@ -15,8 +15,6 @@ export interface DateFormatter {
   formatHeadingDate: FormatDate;
   /** "Jan" */
   formatShortMonth: FormatDate;
-  /** "January" */
-  formatLongMonth: FormatDate;
 }
 
 /** Dates are in English, like the rest of the interface, in the field order of `regionCode`. */
@@ -47,6 +45,5 @@ export function createDateFormatter(regionCode: string | null): DateFormatter {
     formatLongDate: createFormatFunction({ month: 'long', day: 'numeric', year: 'numeric' }),
     formatHeadingDate: createFormatFunction({ weekday: 'long', month: 'long', day: 'numeric' }),
     formatShortMonth: createFormatFunction({ month: 'short' }),
-    formatLongMonth: createFormatFunction({ month: 'long' }),
   };
 }

@@ -6,15 +6,19 @@ interface HasAmount {
   amountMinor: number;
 }
 
+export interface ProjectAmounts extends HasAmount {
+  payments: HasAmount[];
+}
+
 export function sumAmounts(items: HasAmount[]): number {
   return items.reduce((sum, item) => sum + item.amountMinor, 0);
 }
 
-export function getBalance(project: HasAmount & { payments: HasAmount[] }): number {
+export function getBalance(project: ProjectAmounts): number {
   return project.amountMinor - sumAmounts(project.payments);
 }
 
-export function isPaid(project: JoinedProject): boolean {
+export function isPaid(project: ProjectAmounts & Pick<Project, 'status'>): boolean {
   return project.status === 'invoiced' && project.payments.length > 0 && getBalance(project) === 0;
 }
 

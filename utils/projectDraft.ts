@@ -1,7 +1,8 @@
 import type { JoinedProject } from '@/types/model';
 import type { ProjectDraft } from '@/types/projectForm';
-import { formatPlainAmount } from './amountFormat';
-import { getInvoiceDate } from './paymentRules';
+import { formatPlainAmount, type AmountNotation } from './amountFormat';
+import { parseAmount } from './amountParser';
+import { getInvoiceDate, type ProjectAmounts } from './paymentRules';
 
 export const EMPTY_PROJECT_DRAFT: ProjectDraft = {
   name: '',
@@ -42,5 +43,14 @@ export function createEditDraft(
       amountText: formatPlainAmount(amountMinor, decimalSeparator),
       receivedOn,
     })),
+  };
+}
+
+/** Parses the amounts for display while the user types. Invalid text counts as 0. */
+export function parseDraftAmounts(draft: ProjectDraft, notation: AmountNotation): ProjectAmounts {
+  const toAmountMinor = (text: string): number => parseAmount(text, notation).value ?? 0;
+  return {
+    amountMinor: toAmountMinor(draft.amountText),
+    payments: draft.payments.map(({ amountText }) => ({ amountMinor: toAmountMinor(amountText) })),
   };
 }

@@ -138,12 +138,3 @@ export function validateProjectDraft(
     },
   };
 }
-
-/** Returns the draft's amount minus its payments, counting unparsable text as 0. */
-export function getDraftBalance(draft: ProjectDraft, formatter: AmountFormatter): number {
-  const toAmountMinor = (text: string): number => parseAmount(text, formatter).value ?? 0;
-  return draft.payments.reduce(
-    (balanceMinor, payment) => balanceMinor - toAmountMinor(payment.amountText),
-    toAmountMinor(draft.amountText),
-  );
-}

@@ -1,0 +1,1 @@
+export { SpreadsheetScreen as default } from '@/components/settings/SpreadsheetScreen';

@@ -1,0 +1,1 @@
+export { WeekStartScreen as default } from '@/components/settings/WeekStartScreen';

@@ -1,0 +1,1 @@
+export { ActiveProjectsScreen as default } from '@/components/projects/ActiveProjectsScreen';

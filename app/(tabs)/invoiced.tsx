@@ -1,0 +1,1 @@
+export { InvoicedProjectsScreen as default } from '@/components/projects/InvoicedProjectsScreen';

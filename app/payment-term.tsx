@@ -1,0 +1,1 @@
+export { PaymentTermSheet as default } from '@/components/settings/PaymentTermSheet';

@@ -1,0 +1,1 @@
+export { RenameClientScreen as default } from '@/components/clients/RenameClientScreen';

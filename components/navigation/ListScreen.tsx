@@ -1,0 +1,55 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { space } from '@/constants/designTokens';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { CanvasScreen } from './CanvasScreen';
+
+interface ListScreenProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent'
+> {
+  /** Scrolls with the list, so that large text leaves room for the rows. */
+  header: ReactNode;
+  /** Follows `header` and adjoins the first row. */
+  subheader?: ReactNode;
+}
+
+export function ListScreen<Item>({
+  header,
+  subheader,
+  ...listProps
+}: ListScreenProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+  const { clearance } = useTabBarLayout();
+  useScrollToTop(listRef);
+
+  return (
+    <CanvasScreen>
+      <FlatList
+        ref={listRef}
+        ListHeaderComponent={
+          <>
+            <View style={styles.header}>{header}</View>
+            {subheader}
+          </>
+        }
+        contentContainerStyle={[styles.content, { paddingBottom: clearance + space.md }]}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        // Android's default of true detaches the header's focused search field when rows change.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        {...listProps}
+      />
+    </CanvasScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg },
+  header: { gap: space.md, paddingBottom: space.md },
+});

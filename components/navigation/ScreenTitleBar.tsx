@@ -1,0 +1,54 @@
+import { useNavigation } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/designTokens';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+
+interface ScreenTitleBarProps {
+  title: string;
+  summary: string;
+  hasBackButton?: boolean;
+  action?: ReactNode;
+}
+
+export function ScreenTitleBar({
+  title,
+  summary,
+  hasBackButton = false,
+  action,
+}: ScreenTitleBarProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && (
+        <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={navigation.goBack} />
+      )}
+      <View style={styles.titles}>
+        <AppText variant="captionStrong" color="onCanvasSecondary">
+          {summary}
+        </AppText>
+        <AppText
+          role="heading"
+          variant={hasBackButton ? 'detailTitle' : 'screenTitle'}
+          color="onCanvas"
+        >
+          {title}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  titles: { flex: 1 },
+});
