@@ -141,6 +141,7 @@ export const textVariants = {
   chip: { fontSize: 14.5, lineHeight: 19, fontWeight: '600', maxScale: 2 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600', maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', maxScale: 2 },
+  note: { fontSize: 12.5, lineHeight: 17, fontWeight: '600', letterSpacing: -0.1, maxScale: 2 },
   stamp: { fontSize: 11.5, lineHeight: 15, fontWeight: '800', letterSpacing: 0.9, maxScale: 2 },
   amountHero: { fontSize: 34, lineHeight: 41, fontWeight: '800', maxScale: 1.5 },
   amountLarge: { fontSize: 23, lineHeight: 29, fontWeight: '800', maxScale: 2 },

@@ -25,6 +25,6 @@ export function describeDeletion({ name, payments }: JoinedProject): string {
 
 export function describeDeletionWarning({ payments }: JoinedProject): string {
   return payments.length > 0
-    ? `Its ${pluralize(payments.length, 'payment')} will be deleted too, and no longer count in your earnings.`
+    ? `This also deletes ${pluralize(payments.length, 'payment')} from your earnings.`
     : 'It will be removed from this phone.';
 }

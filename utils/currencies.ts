@@ -10,7 +10,11 @@ export interface CurrencyOption {
 // ISO 4217 also lists metals, accounting units and test codes, under the pseudo-country ZZ.
 const CURRENCIES: CurrencyOption[] = isoCurrencies
   .filter(({ countries }) => !countries.some((country) => /^zz\d/i.test(country)))
-  .map(({ code, currency, countries }) => ({ code, name: currency, countries }));
+  .map(({ code, currency, countries }) => ({
+    code,
+    name: currency,
+    countries: countries.map((country) => country.replace(/ \(the\)$/i, '')),
+  }));
 
 /** Matches by code, name or country. An exact code is first, then `selectedCode`. */
 export function searchCurrencies(query: string, selectedCode: string): CurrencyOption[] {

@@ -9,15 +9,21 @@ import {
   getInvoiceDate,
   getPaidDate,
   isLate,
+  isPaid,
 } from './paymentRules';
 import { pluralize } from './pluralize';
 import type { OutstandingTotal } from './projectTotals';
 
+/** Each text is null when it does not apply to the project. */
 export interface ProjectDescription {
-  /** "Due tomorrow", "4 days late" or "Invoiced on Dec 2". */
-  scheduleText: string;
-  /** "$900.00 left · 11 days late" or "Paid on Jan 4". */
-  paymentText: string;
+  /** "Due tomorrow" or "4 days late", for an active project. */
+  dueText: string | null;
+  /** "$900.00 left" or "Paid in advance". */
+  balanceText: string | null;
+  /** "Invoiced on Dec 2" */
+  invoiceText: string | null;
+  /** "Payment due in 6 days", "11 days late" or "Paid on Jan 4". */
+  paymentText: string | null;
   /** All of the card's content as one sentence. */
   accessibilityLabel: string;
   isOverdue: boolean;
@@ -42,19 +48,9 @@ function describePaymentTerm(dayCount: number): string {
   return dayCount === 0 ? 'Payment due today' : `Payment due in ${pluralize(dayCount, 'day')}`;
 }
 
-function describeSchedule(
-  project: JoinedProject,
-  calendar: CalendarState,
-  formatters: Formatters,
-): string {
-  const invoiceDate = getInvoiceDate(project, calendar.timeZone);
-  if (invoiceDate) return `Invoiced on ${formatters.formatShortDate(invoiceDate, calendar.today)}`;
-  return project.dueDate ? describeDueDate(project.dueDate, calendar.today) : '';
-}
-
 function describeBalance(project: JoinedProject, formatters: Formatters): string | null {
   const balanceMinor = getBalance(project);
-  if (balanceMinor === project.amountMinor) return null;
+  if (balanceMinor === project.amountMinor || isPaid(project)) return null;
   return balanceMinor === 0 ? 'Paid in advance' : `${formatters.formatAmount(balanceMinor)} left`;
 }
 
@@ -62,12 +58,11 @@ function describePayment(
   project: JoinedProject,
   calendar: CalendarState,
   formatters: Formatters,
-): string {
+): string | null {
   const paidDate = getPaidDate(project);
   if (paidDate) return `Paid on ${formatters.formatShortDate(paidDate, calendar.today)}`;
   const dayCount = countDaysUntilPaymentDue(project, calendar);
-  const termText = dayCount === null ? null : describePaymentTerm(dayCount);
-  return joinParts([describeBalance(project, formatters), termText], ' · ');
+  return dayCount === null ? null : describePaymentTerm(dayCount);
 }
 
 export function describeProject(
@@ -75,20 +70,25 @@ export function describeProject(
   calendar: CalendarState,
   formatters: Formatters,
 ): ProjectDescription {
-  const scheduleText = describeSchedule(project, calendar, formatters);
-  const paymentText = describePayment(project, calendar, formatters);
+  const { status, dueDate } = project;
+  const invoiceDate = getInvoiceDate(project, calendar.timeZone);
   const isProjectOverdue = isOverdue(project, calendar);
+  const texts = {
+    dueText: status === 'active' && dueDate ? describeDueDate(dueDate, calendar.today) : null,
+    balanceText: describeBalance(project, formatters),
+    invoiceText:
+      invoiceDate && `Invoiced on ${formatters.formatShortDate(invoiceDate, calendar.today)}`,
+    paymentText: describePayment(project, calendar, formatters),
+  };
   const labelParts = [
     `${project.name} for ${project.clientName}`,
     formatters.formatAmount(project.amountMinor),
-    project.dueDate ? `deadline ${formatters.formatLongDate(project.dueDate)}` : 'no deadline',
+    dueDate ? `deadline ${formatters.formatLongDate(dueDate)}` : 'no deadline',
     isProjectOverdue ? 'overdue' : null,
-    scheduleText,
-    paymentText.replace(' · ', ', '),
+    ...Object.values(texts),
   ];
   return {
-    scheduleText,
-    paymentText,
+    ...texts,
     accessibilityLabel: joinParts(labelParts, ', '),
     isOverdue: isProjectOverdue,
     isLate: isLate(project, calendar),

@@ -4,9 +4,9 @@ import { ActionButton } from '../common/ActionButton';
 import { FullScreenMessage } from './FullScreenMessage';
 
 const MESSAGES = {
-  Page: 'This link doesn’t lead anywhere in Toolroll.',
+  Page: 'This link doesn’t lead anywhere.',
   Project: 'It may have been deleted.',
-  Client: 'They may have been merged with another client, or their last project was deleted.',
+  Client: 'They may have been merged or removed with their last project.',
 };
 
 interface NotFoundScreenProps {

@@ -17,7 +17,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
       <FullScreenMessage
         icon="construct-outline"
         title="Something went wrong"
-        message="Everything you saved is still on this phone."
+        message="Everything you saved is still here."
       >
         <ActionButton label="Try again" icon="refresh" onPress={() => void retry()} />
       </FullScreenMessage>

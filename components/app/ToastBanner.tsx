@@ -47,7 +47,13 @@ export function ToastBanner({
         {message}
       </AppText>
       {onUndo && (
-        <ActionButton label="Undo" appearance="plain" color="brassLight" onPress={onUndo} />
+        <ActionButton
+          label="Undo"
+          appearance="plain"
+          color="brassLight"
+          onPress={onUndo}
+          style={styles.undoButton}
+        />
       )}
       <View style={styles.countdownClip}>
         <Animated.View style={[styles.countdown, countdownStyle]} />
@@ -63,13 +69,14 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: sizes.field,
     marginHorizontal: space.lg,
-    paddingLeft: space.lg,
+    paddingHorizontal: space.lg,
     borderRadius: radii.button,
     backgroundColor: colors.toast,
     boxShadow: boxShadows.floating,
   },
   error: { backgroundColor: colors.error },
   message: { flex: 1, paddingVertical: space.md },
+  undoButton: { marginRight: -space.lg },
   countdownClip: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'flex-end',

@@ -10,12 +10,14 @@ import { ToastBanner, type ToastBannerProps } from './ToastBanner';
 
 // sonner-native evicts toasts beyond this count, which is more than a user can cause in one timeout.
 const MAX_TOAST_COUNT = 20;
+// sonner-native adds this to each toast's duration.
+const ENTER_ANIMATION_MS = 300;
 
 function showToast(id: string, bannerProps: ToastBannerProps): void {
   // A new key restarts the countdown when a toast with the same id is replaced.
   toast.custom(<ToastBanner key={createId()} {...bannerProps} />, {
     id,
-    duration: bannerProps.timeoutMs,
+    duration: bannerProps.timeoutMs - ENTER_ANIMATION_MS,
   });
   // sonner-native announces nothing on iOS.
   const { message, onUndo } = bannerProps;

@@ -48,16 +48,19 @@ export function ClientListItem({ client }: ClientListItemProps): ReactElement {
     >
       <FabricLabel>
         <View style={styles.content}>
-          <View style={styles.line}>
-            <View style={[styles.line, styles.identity]}>
+          <View>
+            <View style={styles.line}>
               <AppText variant="heading" color="primary">
                 {client.name}
               </AppText>
+              <AmountText amountMinor={client.total.amountMinor} variant="amountSmall" />
+            </View>
+            <View style={styles.line}>
               <AppText variant="caption" color="textSecondary">
                 {countText}
               </AppText>
+              <OwedAmountLine client={client} />
             </View>
-            <AmountText amountMinor={client.total.amountMinor} variant="amountSmall" />
           </View>
           <View style={styles.bar}>
             {segments.map(({ text, weight, style }) => (
@@ -74,7 +77,6 @@ export function ClientListItem({ client }: ClientListItemProps): ReactElement {
               </View>
             ))}
           </View>
-          <OwedAmountLine client={client} />
         </View>
       </FabricLabel>
     </TouchTarget>
@@ -83,9 +85,14 @@ export function ClientListItem({ client }: ClientListItemProps): ReactElement {
 
 const styles = StyleSheet.create({
   item: { marginBottom: space.lg - space.xs },
-  content: { gap: space.sm, paddingVertical: space.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
-  identity: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: space.sm, paddingVertical: space.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   bar: {
     flexDirection: 'row',
     height: space.xs,

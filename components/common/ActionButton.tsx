@@ -13,7 +13,7 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
-interface ActionButtonProps {
+export interface ActionButtonProps {
   label: string;
   onPress: () => void;
   appearance?: 'filled' | 'outlined' | 'plain';

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 4 * textVariants.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { minHeight: 3 * textVariants.body.lineHeight, textAlignVertical: 'top' },
 });

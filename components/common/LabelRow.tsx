@@ -39,20 +39,20 @@ export function LabelRow({
       <View style={styles.row}>
         {icon && <AppIcon name={icon} color="primary" size={sizes.iconLarge} />}
         <View style={styles.content}>
-          <View style={styles.titles}>
+          <View style={styles.titleLine}>
             <AppText
               variant={titleColor === 'primary' ? 'heading' : 'bodyStrong'}
               color={titleColor}
             >
               {title}
             </AppText>
-            {!!subtitle && (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
+            {valueElement ?? (!!value && <AppText color="textSecondary">{value}</AppText>)}
           </View>
-          {valueElement ?? (!!value && <AppText color="textSecondary">{value}</AppText>)}
+          {!!subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
         </View>
         {isRadio && (
           <AppIcon
@@ -89,13 +89,12 @@ export function LabelRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.md,
-    rowGap: space.xxs,
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
 });

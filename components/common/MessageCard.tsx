@@ -7,6 +7,9 @@ import { CardPocket } from './CardPocket';
 import { KraftCard } from './KraftCard';
 import { MarkerText } from './MarkerText';
 
+// A longer title would wrap at the large size.
+const MAX_LARGE_TITLE_LENGTH = 21;
+
 export interface MessageCardProps extends PropsWithChildren {
   title: string;
   message: string;
@@ -33,7 +36,11 @@ export function MessageCard({
         <View style={styles.content}>
           {isBusy && <ActivityIndicator aria-label={title} size="large" color={colors.primary} />}
           {icon && !isBusy && <AppIcon name={icon} color={iconColor} size={sizes.iconHero} />}
-          <MarkerText role="heading" variant="markerTitle" isCentered>
+          <MarkerText
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'marker' : 'markerTitle'}
+            isCentered
+          >
             {title}
           </MarkerText>
           <AppText color="textSecondary" isCentered>

@@ -28,6 +28,7 @@ export function ListScreen<Item>({
     <CanvasScreen>
       <FlatList
         ref={listRef}
+        testID="list"
         ListHeaderComponent={
           <>
             <View style={styles.header}>{header}</View>
@@ -37,7 +38,7 @@ export function ListScreen<Item>({
         contentContainerStyle={[styles.content, { paddingBottom: clearance + space.md }]}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={4}
         // Android's default of true detaches the header's focused search field when rows change.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
@@ -51,5 +52,5 @@ export function ListScreen<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
-  header: { gap: space.md, paddingBottom: space.md },
+  header: { gap: space.md, paddingBottom: space.md + space.xxs },
 });

@@ -35,6 +35,6 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
-  header: { gap: space.md, paddingBottom: space.md },
+  header: { gap: space.md, paddingBottom: space.md + space.xxs },
   floating: { position: 'absolute', right: space.lg },
 });

@@ -4,6 +4,7 @@ import { SHARE_ERROR_MESSAGE } from '@/constants/messages';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useCalendar, useFormatters } from '@/contexts/RegionalContext';
 import { useToasts } from '@/contexts/ToastContext';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useProjectDraft } from '@/hooks/useProjectDraft';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -13,9 +14,10 @@ import { describeDeletionWarning } from '@/utils/actionMessages';
 import { isPaid } from '@/utils/paymentRules';
 import { createEditDraft, parseDraftAmounts } from '@/utils/projectDraft';
 import { createReminderMessage } from '@/utils/reminderMessage';
+import { ButtonRow } from '../common/ButtonRow';
 import { FormSheet } from '../common/FormSheet';
+import { SectionHeading } from '../common/SectionHeading';
 import { PaymentsSection } from '../payments/PaymentsSection';
-import { ProjectActionButtons } from './ProjectActionButtons';
 import { ProjectFields } from './ProjectFields';
 
 interface EditProjectSheetProps {
@@ -33,20 +35,21 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
   const form = useProjectDraft(initialDraft);
   const { isSubmitting, submit } = useFormSubmission(form.hasEdits);
   const projectActions = useProjectActions();
+  const deletePrompt = useExclusiveTask();
 
   function saveDraft(transition?: ProjectTransition): void {
     const values = form.validateDraft();
     if (values) submit(() => projectActions.save(project.id, values, transition));
   }
 
-  async function confirmAndDelete(): Promise<boolean> {
+  async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${project.name}”?`,
       message: describeDeletionWarning(project),
       confirmLabel: 'Delete',
       cancelLabel: 'Keep it',
     });
-    return isConfirmed && projectActions.remove(project);
+    if (isConfirmed) submit(() => projectActions.remove(project));
   }
 
   function sendReminder(): void {
@@ -57,6 +60,11 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
     );
   }
 
+  function openDuplicate(): void {
+    router.replace({ pathname: '/project/new', params: { templateId: project.id } });
+  }
+
+  const isInvoiced = project.status === 'invoiced';
   const isDraftPaid = isPaid({
     status: project.status,
     ...parseDraftAmounts(form.draft, formatters),
@@ -65,16 +73,57 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
   return (
     <FormSheet title="Edit project" isSaving={isSubmitting} onSave={() => saveDraft()}>
       <ProjectFields form={form} stage={project.status} />
-      <PaymentsSection form={form} isInvoiced={project.status === 'invoiced'} />
-      <ProjectActionButtons
-        stage={isDraftPaid ? 'paid' : project.status}
+      {project.status === 'active' && (
+        <ButtonRow
+          isDisabled={isSubmitting}
+          buttons={[
+            {
+              label: 'Mark invoiced',
+              icon: 'receipt-outline',
+              onPress: () => saveDraft('invoice'),
+            },
+          ]}
+        />
+      )}
+      {isInvoiced && !isDraftPaid && (
+        <ButtonRow
+          isDisabled={isSubmitting}
+          buttons={[
+            {
+              label: 'Mark paid',
+              icon: 'cash-outline',
+              color: 'success',
+              onPress: () => saveDraft('pay'),
+            },
+            { label: 'Send reminder', icon: 'paper-plane-outline', onPress: sendReminder },
+          ]}
+        />
+      )}
+      <PaymentsSection form={form} isInvoiced={isInvoiced} />
+      <SectionHeading title="More" surface="kraft" />
+      {isInvoiced && (
+        <ButtonRow
+          isDisabled={isSubmitting}
+          buttons={[
+            {
+              label: 'Move back to active',
+              icon: 'arrow-undo-outline',
+              onPress: () => saveDraft('reactivate'),
+            },
+          ]}
+        />
+      )}
+      <ButtonRow
         isDisabled={isSubmitting}
-        onTransition={saveDraft}
-        onSendReminder={sendReminder}
-        onDuplicate={() =>
-          router.replace({ pathname: '/project/new', params: { templateId: project.id } })
-        }
-        onDelete={() => submit(confirmAndDelete)}
+        buttons={[
+          { label: 'Duplicate', icon: 'copy-outline', onPress: openDuplicate },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            color: 'error',
+            onPress: () => void deletePrompt.runExclusively(confirmAndDelete),
+          },
+        ]}
       />
     </FormSheet>
   );

@@ -25,6 +25,15 @@ interface ProjectCardButtonProps extends Pick<
   canOpen?: () => boolean;
 }
 
+function renderNote(text: string | null, isAlert = false): ReactElement | null {
+  if (text === null) return null;
+  return (
+    <AppText variant="note" color={isAlert ? 'error' : 'textSecondary'}>
+      {text}
+    </AppText>
+  );
+}
+
 export function ProjectCardButton({
   project,
   canOpen,
@@ -46,47 +55,39 @@ export function ProjectCardButton({
       onPress={openForm}
       pressedStyle={styles.pressed}
     >
-      <KraftCard style={styles.card}>
-        <View style={styles.details}>
-          <MarkerText variant="marker" numberOfLines={3}>
-            {project.name}
-          </MarkerText>
-          <InkStamp text={project.clientName} color="primary" />
-          <View style={styles.line}>
-            <AmountText
-              amountMinor={project.amountMinor}
-              variant="amount"
-              reservedWidth={AMOUNT_RESERVED_WIDTH}
-            />
-            {!!description.scheduleText && (
-              <AppText
-                variant="captionStrong"
-                color={description.isOverdue ? 'error' : 'textSecondary'}
-              >
-                {description.scheduleText}
-              </AppText>
-            )}
-          </View>
-          {!!description.paymentText && (
+      <KraftCard>
+        <View style={styles.summary}>
+          <View style={styles.details}>
+            <MarkerText variant="marker" numberOfLines={3}>
+              {project.name}
+            </MarkerText>
+            <InkStamp text={project.clientName} color="primary" />
             <View style={styles.line}>
+              <AmountText
+                amountMinor={project.amountMinor}
+                variant="amount"
+                reservedWidth={AMOUNT_RESERVED_WIDTH}
+              />
+              {renderNote(description.dueText, description.isOverdue)}
+              {renderNote(description.balanceText)}
               {isPaid(project) && <InkStamp text="PAID" color="success" />}
-              <AppText
-                variant="captionStrong"
-                color={description.isLate ? 'error' : 'textSecondary'}
-              >
-                {description.paymentText}
-              </AppText>
             </View>
-          )}
+          </View>
+          <DueDateSticker dueDate={project.dueDate} isOverdue={description.isOverdue} />
         </View>
-        <DueDateSticker dueDate={project.dueDate} isOverdue={description.isOverdue} />
+        {project.status === 'invoiced' && (
+          <View style={[styles.line, styles.invoiceLine]}>
+            {renderNote(description.invoiceText)}
+            {renderNote(description.paymentText, description.isLate)}
+          </View>
+        )}
       </KraftCard>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   details: { flex: 1, alignItems: 'flex-start', gap: space.xxs + 1 },
   line: {
     alignSelf: 'stretch',
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.md,
   },
+  invoiceLine: { justifyContent: 'space-between', marginTop: space.xxs, columnGap: space.sm },
   pressed: { transform: [{ translateY: -space.xs }] },
 });

@@ -11,8 +11,7 @@ export function BackupScreen(): ReactElement {
     >
       <ExportFileCard kind="backup" />
       <CanvasNote>
-        Keep it somewhere off this phone, such as your computer or a cloud drive. Anyone who has the
-        file can read it.
+        {'Keep it somewhere off this phone.\nAnyone who has the file can read it.'}
       </CanvasNote>
     </ScrollScreen>
   );

@@ -44,14 +44,14 @@ export function CurrencyScreen(): ReactElement {
       renderItem={({ item, index }) => (
         <LabelRow
           title={item.name}
-          subtitle={item.code}
+          subtitle={item.countries.length === 1 ? `${item.code} · ${item.countries[0]}` : item.code}
           isSelected={item.code === currencyCode}
           isFirst={index === 0}
           isLast={index === currencies.length - 1}
           onPress={() => submit(() => saveCurrency(item.code))}
         />
       )}
-      ListEmptyComponent={<NoMatchesCard message="Try a name, a country or a code such as EUR." />}
+      ListEmptyComponent={<NoMatchesCard message="Try a name, country or code." />}
     />
   );
 }

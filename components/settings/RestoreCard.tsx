@@ -16,7 +16,7 @@ export function RestoreCard(): ReactElement {
       <MessageCard
         icon="folder-open-outline"
         title="Find your backup"
-        message="Its name starts with toolroll-backup. You’ll see what’s in it before anything changes."
+        message="Its name starts with toolroll-backup. You see what’s in it first."
       >
         <ActionButton label="Choose a file" isBusy={isPicking} onPress={pickBackup} />
       </MessageCard>
