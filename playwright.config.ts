@@ -4,7 +4,10 @@ import { defineConfig } from '@playwright/test';
 const PORT = 4173;
 
 function findChromium() {
-  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
+  return (
+    process.env.CHROMIUM_PATH ??
+    execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim()
+  );
 }
 
 export default defineConfig({
@@ -27,7 +30,12 @@ export default defineConfig({
   webServer: { command: `sirv dist/preview --single --quiet --port ${PORT}`, port: PORT },
   projects: [
     { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: 'captureScreenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: 'captureScreenshots.ts',
+      use: { deviceScaleFactor: 2 },
+    },
     { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: 'runBenchmark.ts', timeout: 0 },
   ],
 });

@@ -38,6 +38,6 @@ test('the accessibility label is one sentence that says the project is overdue',
     US_FORMATTERS,
   );
   expect(accessibilityLabel).toBe(
-    'Logo refresh for Harbor Bakery, $450.00, deadline January 8, 2027, overdue, 4 days late',
+    'Logo refresh, Harbor Bakery, $450.00, 4 days late, Jan 8 deadline, overdue',
   );
 });

@@ -1,6 +1,6 @@
 import { WEEKDAY_NAMES } from '@/constants/messages';
 import type { CalendarDate, CalendarState, JoinedProject } from '@/types/model';
-import { countDaysBetween, getWeekday } from './calendarDate';
+import { countDaysBetween, getWeekday, getYear } from './calendarDate';
 import { isOverdue } from './deadlineRules';
 import type { Formatters } from './formatters';
 import {
@@ -14,6 +14,13 @@ import {
 import { pluralize } from './pluralize';
 import type { OutstandingTotal } from './projectTotals';
 
+export interface DeadlineParts {
+  month: string;
+  day: string;
+  /** Null in the current year. */
+  year: string | null;
+}
+
 /** Each text is null when it does not apply to the project. */
 export interface ProjectDescription {
   /** "Due tomorrow" or "4 days late", for an active project. */
@@ -24,6 +31,7 @@ export interface ProjectDescription {
   invoiceText: string | null;
   /** "Payment due in 6 days", "11 days late" or "Paid on Jan 4". */
   paymentText: string | null;
+  deadline: DeadlineParts | null;
   /** All of the card's content as one sentence. */
   accessibilityLabel: string;
   isOverdue: boolean;
@@ -41,6 +49,18 @@ export function describeDueDate(dueDate: CalendarDate, today: CalendarDate): str
   if (dayCount === 1) return 'Due tomorrow';
   if (dayCount < 7) return `Due ${WEEKDAY_NAMES[getWeekday(dueDate)]}`;
   return `Due in ${dayCount} days`;
+}
+
+function splitDeadline(
+  dueDate: CalendarDate,
+  today: CalendarDate,
+  formatters: Formatters,
+): DeadlineParts {
+  return {
+    month: formatters.formatShortMonth(dueDate),
+    day: String(Number(dueDate.slice(8))),
+    year: getYear(dueDate) === getYear(today) ? null : String(getYear(dueDate)),
+  };
 }
 
 function describePaymentTerm(dayCount: number): string {
@@ -80,15 +100,25 @@ export function describeProject(
       invoiceDate && `Invoiced on ${formatters.formatShortDate(invoiceDate, calendar.today)}`,
     paymentText: describePayment(project, calendar, formatters),
   };
+  const deadline = dueDate === null ? null : splitDeadline(dueDate, calendar.today, formatters);
+  // The label has the card's visible words in their order, so that voice control can match them.
   const labelParts = [
-    `${project.name} for ${project.clientName}`,
+    project.name,
+    project.clientName,
     formatters.formatAmount(project.amountMinor),
-    dueDate ? `deadline ${formatters.formatLongDate(dueDate)}` : 'no deadline',
+    texts.dueText,
+    texts.balanceText,
+    isPaid(project) ? 'paid' : null,
+    texts.invoiceText,
+    texts.paymentText,
+    deadline
+      ? joinParts([deadline.month, deadline.day, deadline.year, 'deadline'], ' ')
+      : 'no date',
     isProjectOverdue ? 'overdue' : null,
-    ...Object.values(texts),
   ];
   return {
     ...texts,
+    deadline,
     accessibilityLabel: joinParts(labelParts, ', '),
     isOverdue: isProjectOverdue,
     isLate: isLate(project, calendar),

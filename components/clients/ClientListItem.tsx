@@ -33,10 +33,10 @@ export function ClientListItem({ client }: ClientListItemProps): ReactElement {
   ];
   const labelParts = [
     client.name,
-    countText,
     formatAmount(client.total.amountMinor),
-    ...segments.map(({ text }) => text),
+    countText,
     describeOwedAmount(client, formatters),
+    ...segments.map(({ text }) => text),
   ];
 
   return (

@@ -22,7 +22,7 @@ function getCountVariant(count: number): 'counter' | 'stickerDay' | 'counterSmal
 export function GrommetCounter({ label, count, filter }: GrommetCounterProps): ReactElement {
   return (
     <TouchTarget
-      accessibilityLabel={`${label}: ${count}`}
+      accessibilityLabel={`${count} ${label}`}
       accessibilityHint="Lists these projects"
       onPress={() =>
         router.navigate({ pathname: '/active', params: createListRouteParams(filter) })

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '@/constants/designTokens';
-import { useCalendar, useFormatters } from '@/contexts/RegionalContext';
-import type { CalendarDate } from '@/types/model';
-import { getYear } from '@/utils/calendarDate';
+import { sizes, space } from '@/constants/designTokens';
+import type { DeadlineParts } from '@/utils/projectDescriptions';
 import { AppText } from '../common/AppText';
 import { StickerFace } from '../decoration/StickerFace';
 
 interface DueDateStickerProps {
-  dueDate: CalendarDate | null;
+  deadline: DeadlineParts | null;
   isOverdue: boolean;
 }
 
-export function DueDateSticker({ dueDate, isOverdue }: DueDateStickerProps): ReactElement {
-  const { today } = useCalendar();
-  const { formatShortMonth } = useFormatters();
-
-  if (dueDate === null) {
+/** Positioned in the top right corner of its card. */
+export function DueDateSticker({ deadline, isOverdue }: DueDateStickerProps): ReactElement {
+  if (deadline === null) {
     return (
       <View style={styles.sticker}>
         <StickerFace appearance="empty" />
@@ -32,14 +28,14 @@ export function DueDateSticker({ dueDate, isOverdue }: DueDateStickerProps): Rea
     <View style={[styles.sticker, isOverdue ? styles.rotatedLeft : styles.rotatedRight]}>
       <StickerFace appearance={isOverdue ? 'overdue' : 'plain'} />
       <AppText variant="stickerLabel" color={color}>
-        {formatShortMonth(dueDate).toUpperCase()}
+        {deadline.month.toUpperCase()}
       </AppText>
       <AppText variant="stickerDay" color={color}>
-        {Number(dueDate.slice(8))}
+        {deadline.day}
       </AppText>
-      {getYear(dueDate) !== getYear(today) && (
+      {deadline.year !== null && (
         <AppText variant="stickerYear" color={color}>
-          {getYear(dueDate)}
+          {deadline.year}
         </AppText>
       )}
     </View>
@@ -48,6 +44,9 @@ export function DueDateSticker({ dueDate, isOverdue }: DueDateStickerProps): Rea
 
 const styles = StyleSheet.create({
   sticker: {
+    position: 'absolute',
+    top: space.lg - space.xxs,
+    right: space.lg - space.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.sticker,

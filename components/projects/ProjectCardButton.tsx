@@ -56,39 +56,37 @@ export function ProjectCardButton({
       pressedStyle={styles.pressed}
     >
       <KraftCard>
-        <View style={styles.summary}>
-          <View style={styles.details}>
-            <MarkerText variant="marker" numberOfLines={3}>
-              {project.name}
-            </MarkerText>
-            <InkStamp text={project.clientName} color="primary" />
-            <View style={styles.line}>
-              <AmountText
-                amountMinor={project.amountMinor}
-                variant="amount"
-                reservedWidth={AMOUNT_RESERVED_WIDTH}
-              />
-              {renderNote(description.dueText, description.isOverdue)}
-              {renderNote(description.balanceText)}
-              {isPaid(project) && <InkStamp text="PAID" color="success" />}
-            </View>
+        <View style={styles.details}>
+          <MarkerText variant="marker" numberOfLines={3}>
+            {project.name}
+          </MarkerText>
+          <InkStamp text={project.clientName} color="primary" />
+          <View style={styles.line}>
+            <AmountText
+              amountMinor={project.amountMinor}
+              variant="amount"
+              reservedWidth={AMOUNT_RESERVED_WIDTH}
+            />
+            {renderNote(description.dueText, description.isOverdue)}
+            {renderNote(description.balanceText)}
+            {isPaid(project) && <InkStamp text="PAID" color="success" />}
           </View>
-          <DueDateSticker dueDate={project.dueDate} isOverdue={description.isOverdue} />
         </View>
+
         {project.status === 'invoiced' && (
           <View style={[styles.line, styles.invoiceLine]}>
             {renderNote(description.invoiceText)}
             {renderNote(description.paymentText, description.isLate)}
           </View>
         )}
+        <DueDateSticker deadline={description.deadline} isOverdue={description.isOverdue} />
       </KraftCard>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  details: { flex: 1, alignItems: 'flex-start', gap: space.xxs + 1 },
+  details: { marginRight: sizes.sticker + space.sm, alignItems: 'flex-start', gap: space.xxs + 1 },
   line: {
     alignSelf: 'stretch',
     flexDirection: 'row',

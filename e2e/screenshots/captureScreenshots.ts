@@ -21,7 +21,10 @@ const SCREEN_VARIANTS = {
 const scenarios = {
   ...Object.fromEntries(
     Object.entries(SCREEN_VARIANTS).flatMap(([variant, url]) =>
-      Object.entries(SCREENS).map(([name, openScreen]) => [`${variant}-${name}`, [url, openScreen]]),
+      Object.entries(SCREENS).map(([name, openScreen]) => [
+        `${variant}-${name}`,
+        [url, openScreen],
+      ]),
     ),
   ),
   ...Object.fromEntries(Object.entries(STATES).map(([name, state]) => [`state-${name}`, state])),

@@ -4,8 +4,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 /** A Tuesday, so that tomorrow is in the same week. */
 const START_TIME = '2027-01-12T10:00:00-05:00';
 
-export async function openPreview(page: Page, url = '/') {
-  await page.clock.setSystemTime(START_TIME);
+const DRAG_STEP_COUNT = 12;
+const DRAG_REST_MS = 150;
+
+export async function openPreview(page: Page, url = '/', time = START_TIME) {
+  await page.clock.setSystemTime(time);
   await page.goto(url);
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
@@ -20,15 +23,23 @@ function toNameOptions(name: string | RegExp) {
   return { name, exact: true };
 }
 
-export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', toNameOptions(name));
-export const getChip = (page: Page, name: string | RegExp) => page.getByRole('radio', toNameOptions(name));
-export const getField = (page: Page, name: string) => page.getByRole('textbox', toNameOptions(name));
-export const getHeading = (page: Page, name: string) => page.getByRole('heading', toNameOptions(name));
-export const getText = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', toNameOptions(name));
+export const getChip = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', toNameOptions(name));
+export const getField = (page: Page, name: string) =>
+  page.getByRole('textbox', toNameOptions(name));
+export const getHeading = (page: Page, name: string) =>
+  page.getByRole('heading', toNameOptions(name));
+export const getText = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 export const getCards = (page: Page) => page.getByTestId('project-card').filter({ visible: true });
-export const getCard = (page: Page, name: string) => getCards(page).filter({ hasText: name }).first();
-export const getClientRows = (page: Page) => page.getByTestId('client-row').filter({ visible: true });
-export const getTotalOutstanding = (page: Page) => page.getByRole('group', { name: /^Total outstanding/ });
+export const getCard = (page: Page, name: string) =>
+  getCards(page).filter({ hasText: name }).first();
+export const getClientRows = (page: Page) =>
+  page.getByTestId('client-row').filter({ visible: true });
+export const getTotalOutstanding = (page: Page) =>
+  page.getByRole('group', { name: /^Total outstanding/ });
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).tap();
@@ -55,8 +66,13 @@ export async function pickDate(page: Page, fieldName: RegExp, date: string) {
   await getButton(page, 'Done').tap();
 }
 
-export async function createProject(page: Page, { name = 'Logo refresh', client = 'Harbor Bakery', amount = '450', dueDate = '' } = {}) {
-  await getButton(page, /^(New project|Add a project)$/).first().tap();
+export async function createProject(
+  page: Page,
+  { name = 'Logo refresh', client = 'Harbor Bakery', amount = '450', dueDate = '' } = {},
+) {
+  await getButton(page, /^(New project|Add a project)$/)
+    .first()
+    .tap();
   await getField(page, 'Project name').fill(name);
   await getField(page, 'Client').fill(client);
   if (dueDate) await pickDate(page, /^Due date:/, dueDate);
@@ -64,21 +80,31 @@ export async function createProject(page: Page, { name = 'Logo refresh', client 
   await saveForm(page);
 }
 
-/** Presses on `target` and moves by `offset` with real touch events. Returns the release function. */
-export async function startDrag(target: Locator, { x: offsetX = 0, y: offsetY = 0 }) {
+/**
+ * Presses on `target` with real touch events, then moves through `offsets` from the start point.
+ * Returns the release function.
+ */
+export async function startDrag(target: Locator, ...offsets: { x?: number; y?: number }[]) {
   await target.tap({ trial: true });
   const box = (await target.boundingBox())!;
-  const startX = offsetX < 0 ? box.x + box.width - 20 : box.x + 20;
+  const startX = (offsets[0]?.x ?? 0) < 0 ? box.x + box.width - 20 : box.x + 20;
   const startY = box.y + Math.min(box.height / 2, 40);
   const session = await target.page().context().newCDPSession(target.page());
-  const stepCount = 12;
-  for (let step = 0; step <= stepCount; step += 1) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: startX + (offsetX * step) / stepCount, y: startY + (offsetY * step) / stepCount }],
-    });
+  let point = { x: startX, y: startY };
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+
+  for (const { x = 0, y = 0 } of offsets) {
+    for (let remainingSteps = DRAG_STEP_COUNT; remainingSteps > 0; remainingSteps -= 1) {
+      point = {
+        x: point.x + (startX + x - point.x) / remainingSteps,
+        y: point.y + (startY + y - point.y) / remainingSteps,
+      };
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+    }
   }
-  return async () => {
+  return async ({ isFlick = false } = {}) => {
+    // A release in motion starts a fling in Chromium, which then suppresses the next tap.
+    if (!isFlick) await target.page().waitForTimeout(DRAG_REST_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   };
@@ -95,12 +121,18 @@ export const FULL_SWIPE = 0.85;
 export const PARTIAL_SWIPE = 0.35;
 
 export async function downloadExport(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save or send').tap()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Save or send').tap(),
+  ]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
 }
 
 export async function chooseFile(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, /^Choose (a|another) file$/).tap()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, /^Choose (a|another) file$/).tap(),
+  ]);
   await chooser.setFiles({ name: 'backup.json', mimeType: 'application/octet-stream', buffer });
 }
 

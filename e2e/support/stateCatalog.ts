@@ -1,5 +1,20 @@
 import { expect, type Page } from '@playwright/test';
-import { chooseFile, FULL_SWIPE, getButton, getCard, getCards, getChip, getField, getHeading, getText, PARTIAL_SWIPE, pickDate, scrollToEnd, startDrag, swipeCard } from './previewActions';
+import {
+  chooseFile,
+  FULL_SWIPE,
+  getButton,
+  getCard,
+  getCards,
+  getChip,
+  getField,
+  getHeading,
+  getText,
+  PARTIAL_SWIPE,
+  pickDate,
+  scrollToEnd,
+  startDrag,
+  swipeCard,
+} from './previewActions';
 import { SCREENS } from './screenCatalog';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -7,10 +22,22 @@ type Step = (page: Page) => Promise<unknown>;
 const SAMPLE = '/?sample=8';
 const KEYBOARD_HEIGHT_FRACTION = 0.4;
 
-const tapButton = (name: string | RegExp): Step => (page) => getButton(page, name).tap();
-const fillField = (name: string, text: string): Step => (page) => getField(page, name).fill(text);
-const waitForText = (text: string | RegExp): Step => (page) => expect(getText(page, text)).toBeVisible();
-const swipeFirstCard = (widthFraction: number): Step => (page) => swipeCard(getCards(page).first(), widthFraction);
+const tapButton =
+  (name: string | RegExp): Step =>
+  (page) =>
+    getButton(page, name).tap();
+const fillField =
+  (name: string, text: string): Step =>
+  (page) =>
+    getField(page, name).fill(text);
+const waitForText =
+  (text: string | RegExp): Step =>
+  (page) =>
+    expect(getText(page, text)).toBeVisible();
+const swipeFirstCard =
+  (widthFraction: number): Step =>
+  (page) =>
+    swipeCard(getCards(page).first(), widthFraction);
 
 async function searchWithoutMatch(page: Page) {
   await page.getByRole('searchbox').fill('zebra');
@@ -20,7 +47,10 @@ async function searchWithoutMatch(page: Page) {
 /** A browser has no on-screen keyboard, so the viewport shrinks by a keyboard's height. */
 async function simulateKeyboard(page: Page) {
   const { width, height } = page.viewportSize()!;
-  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
+  await page.setViewportSize({
+    width,
+    height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)),
+  });
 }
 
 /** Stops the database worker's replies, which keeps the working state on screen. */
@@ -47,11 +77,20 @@ export const STATES: Record<string, [url: string, ...steps: Step[]]> = {
   'active-empty': ['/', SCREENS.active],
   'active-one': ['/?sample=1', SCREENS.active],
   'active-no-match': [SAMPLE, SCREENS.active, searchWithoutMatch],
-  'active-pressed': [SAMPLE, SCREENS.active, (page) => startDrag(getCard(page, 'Logo refresh'), {})],
+  'active-pressed': [SAMPLE, SCREENS.active, (page) => startDrag(getCard(page, 'Logo refresh'))],
   'active-swipe-partial': [SAMPLE, SCREENS.active, swipeFirstCard(PARTIAL_SWIPE)],
-  'active-swipe-commit': [SAMPLE, SCREENS.active, (page) => startDrag(getCards(page).first(), { x: 220 })],
+  'active-swipe-commit': [
+    SAMPLE,
+    SCREENS.active,
+    (page) => startDrag(getCards(page).first(), { x: 220 }),
+  ],
   'active-undo': [SAMPLE, SCREENS.active, swipeFirstCard(FULL_SWIPE), waitForText(/invoiced$/)],
-  'active-write-error': [`${SAMPLE}&failWrites=1`, SCREENS.active, swipeFirstCard(FULL_SWIPE), waitForText(/^Couldn't save/)],
+  'active-write-error': [
+    `${SAMPLE}&failWrites=1`,
+    SCREENS.active,
+    swipeFirstCard(FULL_SWIPE),
+    waitForText(/^Couldn't save/),
+  ],
   'invoiced-empty': ['/', SCREENS.invoiced],
   'invoiced-late-empty': ['/', SCREENS['invoiced-late']],
   'invoiced-paid-empty': ['/', SCREENS['invoiced-paid']],
@@ -59,33 +98,113 @@ export const STATES: Record<string, [url: string, ...steps: Step[]]> = {
   'invoiced-no-match': [SAMPLE, SCREENS.invoiced, searchWithoutMatch],
   'invoiced-swipe-paid': [SAMPLE, SCREENS.invoiced, swipeFirstCard(PARTIAL_SWIPE)],
   'invoiced-swipe-delete': [SAMPLE, SCREENS.invoiced, swipeFirstCard(-PARTIAL_SWIPE)],
-  'invoiced-two-undos': [SAMPLE, SCREENS.invoiced, swipeFirstCard(-FULL_SWIPE), waitForText(/deleted$/), swipeFirstCard(FULL_SWIPE), waitForText(/” paid$/)],
+  'invoiced-two-undos': [
+    SAMPLE,
+    SCREENS.invoiced,
+    swipeFirstCard(-FULL_SWIPE),
+    waitForText(/deleted$/),
+    swipeFirstCard(FULL_SWIPE),
+    waitForText(/” paid$/),
+  ],
   'clients-empty': ['/', SCREENS.clients],
   'clients-one': ['/?sample=1', SCREENS.clients],
-  'client-rename-error': [SAMPLE, SCREENS['client-rename'], fillField('Client name', ' '), tapButton('Save')],
-  'client-merge': [SAMPLE, SCREENS['client-rename'], fillField('Client name', 'nova studio'), tapButton('Save')],
-  'form-errors': [SAMPLE, SCREENS['form-new'], fillField('Client', 'Har'), (page) => getChip(page, 'Tomorrow').tap(), fillField('Amount', '12.345'), tapButton('Save')],
-  'form-keyboard': [SAMPLE, SCREENS['form-new'], simulateKeyboard, fillField('Project name', 'Gift cards'), fillField('Client', 'Har')],
+  'client-rename-error': [
+    SAMPLE,
+    SCREENS['client-rename'],
+    fillField('Client name', ' '),
+    tapButton('Save'),
+  ],
+  'client-merge': [
+    SAMPLE,
+    SCREENS['client-rename'],
+    fillField('Client name', 'nova studio'),
+    tapButton('Save'),
+  ],
+  'form-errors': [
+    SAMPLE,
+    SCREENS['form-new'],
+    fillField('Client', 'Har'),
+    (page) => getChip(page, 'Tomorrow').tap(),
+    fillField('Amount', '12.345'),
+    tapButton('Save'),
+  ],
+  'form-keyboard': [
+    SAMPLE,
+    SCREENS['form-new'],
+    simulateKeyboard,
+    fillField('Project name', 'Gift cards'),
+    fillField('Client', 'Har'),
+  ],
   'form-date-picker': ['/', SCREENS['form-new'], tapButton(/^Due date:/)],
   'form-saving': [SAMPLE, SCREENS['form-active'], scrollToEnd, suspendDatabase, tapButton('Save')],
-  'form-write-error': [`${SAMPLE}&failWrites=1`, SCREENS['form-active'], tapButton('Save'), waitForText(/^Couldn't save/)],
-  'form-discard': [SAMPLE, SCREENS['form-new'], fillField('Project name', 'Gift cards'), tapButton('Cancel')],
+  'form-write-error': [
+    `${SAMPLE}&failWrites=1`,
+    SCREENS['form-active'],
+    tapButton('Save'),
+    waitForText(/^Couldn't save/),
+  ],
+  'form-discard': [
+    SAMPLE,
+    SCREENS['form-new'],
+    fillField('Project name', 'Gift cards'),
+    tapButton('Cancel'),
+  ],
   'form-delete': [SAMPLE, SCREENS['form-invoiced'], tapButton('Delete')],
   'form-payments': [SAMPLE, SCREENS['form-invoiced'], scrollToEnd],
   'form-deposit': [SAMPLE, SCREENS['form-active'], tapButton('Add a deposit'), scrollToEnd],
-  'form-payment-errors': [SAMPLE, SCREENS['form-active'], tapButton('Add a deposit'), fillField('Payment 1', '5000'), (page) => pickDate(page, /^Payment 1 received on/, '2027-02-01'), tapButton('Save'), scrollToEnd],
+  'form-payment-errors': [
+    SAMPLE,
+    SCREENS['form-active'],
+    tapButton('Add a deposit'),
+    fillField('Payment 1', '5000'),
+    (page) => pickDate(page, /^Payment 1 received on/, '2027-02-01'),
+    tapButton('Save'),
+    scrollToEnd,
+  ],
   'form-reminder': [SAMPLE, SCREENS['form-invoiced'], tapButton('Send reminder')],
   'earnings-empty': ['/earnings'],
   'earnings-one': [SAMPLE, tapButton(/^Earned this year/)],
-  'earnings-export': [SAMPLE, SCREENS.earnings, tapButton(/^Export/), waitForText('Your file is ready')],
+  'earnings-export': [
+    SAMPLE,
+    SCREENS.earnings,
+    tapButton(/^Export/),
+    waitForText('Your file is ready'),
+  ],
   'currency-no-match': ['/', SCREENS.currency, searchWithoutMatch],
-  'currency-changed': ['/', SCREENS.currency, (page) => getChip(page, /^UAE Dirham/).tap(), waitForText(/relabelled as AED/)],
-  'payment-term-error': ['/', SCREENS['payment-term'], fillField('Days to pay', '400'), tapButton('Save')],
+  'currency-changed': [
+    '/',
+    SCREENS.currency,
+    (page) => getChip(page, /^UAE Dirham/).tap(),
+    waitForText(/relabelled as AED/),
+  ],
+  'payment-term-error': [
+    '/',
+    SCREENS['payment-term'],
+    fillField('Days to pay', '400'),
+    tapButton('Save'),
+  ],
   'backup-working': [SAMPLE, SCREENS.settings, suspendDatabase, tapButton(/^Save a backup/)],
-  'backup-error': [SAMPLE, SCREENS.settings, disableTextEncoder, tapButton(/^Save a backup/), waitForText('Try again')],
-  'restore-error': ['/', SCREENS.restore, (page) => chooseFile(page, Buffer.from('{"format": "toolroll-backup", "vers')), waitForText(/cut short/)],
+  'backup-error': [
+    SAMPLE,
+    SCREENS.settings,
+    disableTextEncoder,
+    tapButton(/^Save a backup/),
+    waitForText('Try again'),
+  ],
+  'restore-error': [
+    '/',
+    SCREENS.restore,
+    (page) => chooseFile(page, Buffer.from('{"format": "toolroll-backup", "vers')),
+    waitForText(/cut short/),
+  ],
   'restore-confirm': [SAMPLE, SCREENS['restore-preview'], tapButton('Restore this backup')],
-  'restore-done': [SAMPLE, SCREENS['restore-preview'], tapButton('Restore this backup'), tapButton('Replace'), waitForText('Backup restored')],
+  'restore-done': [
+    SAMPLE,
+    SCREENS['restore-preview'],
+    tapButton('Restore this backup'),
+    tapButton('Replace'),
+    waitForText('Backup restored'),
+  ],
   'storage-error': ['/?failOpen=1'],
   'render-error': ['/?failRender=1'],
   'page-not-found': ['/unknown'],

@@ -18,7 +18,7 @@ import {
 test('check 1, fresh install: zero counters, the empty card and no sign-in', async () => {
   await renderApp();
 
-  for (const label of ['Active: 0', 'Due this week: 0', 'Overdue: 0']) {
+  for (const label of ['0 Active', '0 Due this week', '0 Overdue']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
   expect(screen.getByText('No projects yet')).toBeOnTheScreen();
@@ -35,8 +35,8 @@ test('check 2, create a project: the card and the counters show it', async () =>
   typeText('Amount', '450');
   await pressButton('Save');
 
-  expect(screen.getByLabelText('Active: 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Due this week: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Active')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Due this week')).toBeOnTheScreen();
   await openTab('Active');
   for (const text of ['Logo refresh', 'Harbor Bakery', 'JAN', '13', '$450.00']) {
     expect(within(getCard('Logo refresh')).getByText(text)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test('check 2, create a project: the card and the counters show it', async () =>
 test('check 3, overdue project: the counter is 1 and the sticker is red', async () => {
   await renderApp({ projects: [createJoinedProject({ dueDate: '2027-01-11' })] });
 
-  expect(screen.getByLabelText('Overdue: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Overdue')).toBeOnTheScreen();
   await openTab('Active');
   expect(
     within(getCard('Logo refresh')).getByTestId('sticker-overdue', { includeHiddenElements: true }),

@@ -126,7 +126,7 @@ describe('restore', () => {
     await openRestorePreview();
     await pressButton('Restore this backup');
     await pressButton('Undo');
-    expect(screen.getByLabelText('Active: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 Active')).toBeOnTheScreen();
   });
 
   test('earlier Undo toasts are dismissed', async () => {

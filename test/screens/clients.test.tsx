@@ -33,7 +33,7 @@ test('a row shows the split and what the client still owes', async () => {
   });
   expect(
     screen.getByLabelText(
-      'Harbor Bakery, 2 projects, $900.00, Active $450.00, Invoiced $450.00, Still owes $350.00',
+      'Harbor Bakery, $900.00, 2 projects, Still owes $350.00, Active $450.00, Invoiced $450.00',
     ),
   ).toBeOnTheScreen();
 });

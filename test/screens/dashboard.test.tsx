@@ -19,9 +19,9 @@ function emitForeground() {
 }
 
 test.each([
-  ['Active: 3', 'All', ['Late', 'Soon', 'Undated']],
-  ['Due this week: 1', 'Due this week', ['Soon']],
-  ['Overdue: 1', 'Overdue', ['Late']],
+  ['3 Active', 'All', ['Late', 'Soon', 'Undated']],
+  ['1 Due this week', 'Due this week', ['Soon']],
+  ['1 Overdue', 'Overdue', ['Late']],
 ])(
   'the counter "%s" opens Active with the chip %s',
   async (counterLabel, chipName, expectedNames) => {
@@ -34,12 +34,12 @@ test.each([
 
 test('a second tap on a counter clears the search and applies its chip again', async () => {
   await renderApp({ projects: PROJECTS });
-  await pressButton('Overdue: 1');
+  await pressButton('1 Overdue');
   await pressChip('All');
   await searchFor('soon');
   await openTab('Dashboard');
 
-  await pressButton('Overdue: 1');
+  await pressButton('1 Overdue');
 
   expect(screen.getByPlaceholderText(/^Search/)).toHaveDisplayValue('');
   expect(listCardNames()).toEqual(['Late']);
@@ -70,19 +70,19 @@ test('a tab press plays a haptic', async () => {
 test('counters update at midnight', async () => {
   await renderApp({ projects: PROJECTS, now: '2027-01-12T23:59:58-05:00' });
   await advanceTime(2000);
-  expect(screen.getByLabelText('Overdue: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 Overdue')).toBeOnTheScreen();
 });
 
 test('counters update on foreground after a day in the background', async () => {
   await renderApp({ projects: PROJECTS });
   jest.setSystemTime(new Date('2027-01-13T08:00:00-05:00'));
   emitForeground();
-  expect(screen.getByLabelText('Overdue: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 Overdue')).toBeOnTheScreen();
 });
 
 test('counters update within a minute of a time zone change', async () => {
   const { locale } = await renderApp({ projects: PROJECTS });
   locale.timeZone = 'Pacific/Auckland';
   await advanceTime(60_000);
-  expect(screen.getByLabelText('Overdue: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 Overdue')).toBeOnTheScreen();
 });

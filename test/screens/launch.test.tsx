@@ -31,7 +31,7 @@ test('Retry opens the app after a transient failure', async () => {
   database.failAtStatement(0);
   await renderApp({ services: { openRepository: database.openRepository } });
   await pressButton('Retry');
-  expect(screen.getByLabelText('Active: 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('0 Active')).toBeOnTheScreen();
 });
 
 test('a newer schema asks for an app update', async () => {

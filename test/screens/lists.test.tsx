@@ -71,7 +71,7 @@ test('a new project that matches the search keeps it', async () => {
 test('an earlier new project does not reset the chip of a counter', async () => {
   await renderApp();
   await createProjectInForm();
-  await pressButton('Overdue: 0');
+  await pressButton('0 Overdue');
   expect(screen.getByRole('radio', { name: 'Overdue' })).toBeChecked();
 });
 

@@ -42,7 +42,7 @@ test('the first day of the week changes the counter', async () => {
   await pressButton(/^Week starts on/);
   await pressChip('Monday');
   await pressButton('Back');
-  expect(screen.getByLabelText('Due this week: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Due this week')).toBeOnTheScreen();
 });
 
 test('the payment term changes which invoices are late', async () => {

@@ -19,7 +19,7 @@ export const pressChip = (name: string | RegExp) =>
 export const openTab = (name: string) => pressElement(screen.getByTestId(`tab-${name}`));
 
 export function getCard(projectName: string) {
-  return screen.getByLabelText(new RegExp(`^${projectName} for `));
+  return screen.getByLabelText(new RegExp(`^${projectName}, `));
 }
 
 export async function openProject(tabName: string, projectName = 'Logo refresh') {
@@ -30,7 +30,7 @@ export async function openProject(tabName: string, projectName = 'Logo refresh')
 export function listCardNames() {
   return screen
     .queryAllByTestId('project-card')
-    .map((card) => card.props.accessibilityLabel.split(' for ')[0]);
+    .map((card) => card.props.accessibilityLabel.split(', ')[0]);
 }
 
 export function typeText(fieldLabel: string, text: string) {
