@@ -60,7 +60,7 @@ export const colors = {
   toast: '#211A11',
   highlight: 'rgba(255, 255, 255, 0.22)',
   shadow: 'rgba(0, 0, 0, 0.3)',
-  scrim: 'rgba(0, 0, 0, 0.45)',
+  pocketShadow: 'rgba(0, 0, 0, 0.2)',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useFormatters } from '@/contexts/RegionalContext';
+import { useScreenSnapshot } from '@/hooks/useScreenSnapshot';
 import { listClientSummaries } from '@/utils/clientSummaries';
 import { sumAmounts } from '@/utils/paymentRules';
 import { pluralize } from '@/utils/pluralize';
@@ -11,7 +11,7 @@ import { AddProjectButton } from '../projects/AddProjectButton';
 import { ClientListItem } from './ClientListItem';
 
 export function ClientsScreen(): ReactElement {
-  const projects = useStoreValue('projects');
+  const { projects } = useScreenSnapshot();
   const { collator, formatAmount } = useFormatters();
   const clients = listClientSummaries(projects, collator);
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { boxShadows, colors, radii, sizes, space } from '@/constants/designTokens';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useCalendar, useFormatters } from '@/contexts/RegionalContext';
+import { useScreenSnapshot } from '@/hooks/useScreenSnapshot';
 import { ActionButton } from '../common/ActionButton';
 import { IconButton } from '../common/IconButton';
 import { MessageCard } from '../common/MessageCard';
@@ -16,7 +16,7 @@ import { MoneySummary } from './MoneySummary';
 import { NextDeadlines } from './NextDeadlines';
 
 export function DashboardScreen(): ReactElement {
-  const projects = useStoreValue('projects');
+  const { projects } = useScreenSnapshot();
   const { today } = useCalendar();
   const { formatHeadingDate } = useFormatters();
   const hasProjects = projects.length > 0;

@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Defs, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { colors, sizes, space } from '@/constants/designTokens';
 import { DecorationLayer } from './DecorationLayer';
 import { StitchPath } from './StitchPath';
@@ -29,49 +29,39 @@ export function PocketEdge(): ReactElement {
   const bottom = top + sizes.pocket;
   const createCurve = (inset: number, y: number, dip: number): string =>
     `M${inset} ${y}Q${width / 2} ${y + 2 * dip} ${width - inset} ${y}`;
-  const topEdge = createCurve(0, top, sizes.pocketDip);
-  const outline =
-    `${topEdge}V${bottom - CORNER_RADIUS}Q${width} ${bottom} ${width - CORNER_RADIUS} ${bottom}` +
-    `H${CORNER_RADIUS}Q0 ${bottom} 0 ${bottom - CORNER_RADIUS}Z`;
-  const createRivets = (radius: number, offset = 0): string =>
-    createCirclePath(RIVET_INSET + offset, top + 13 + offset, radius) +
-    createCirclePath(width - RIVET_INSET + offset, top + 13 + offset, radius);
+  const createOutline = (offsetY: number): string =>
+    `${createCurve(0, top + offsetY, sizes.pocketDip)}V${bottom + offsetY - CORNER_RADIUS}` +
+    `q0 ${CORNER_RADIUS} ${-CORNER_RADIUS} ${CORNER_RADIUS}H${CORNER_RADIUS}` +
+    `q${-CORNER_RADIUS} 0 ${-CORNER_RADIUS} ${-CORNER_RADIUS}Z`;
+  const cardShadow = `${createCurve(sizes.pocketOverhang, 1, sizes.pocketDip - 1)}V${bottom}H${sizes.pocketOverhang}Z`;
+  const createRivets = (radius: number): string =>
+    createCirclePath(RIVET_INSET, top + 13, radius) +
+    createCirclePath(width - RIVET_INSET, top + 13, radius);
 
   return (
-    <View style={styles.pocket}>
-      <DecorationLayer>
-        <Defs>
-          <WeavePattern id={weaveId} />
-        </Defs>
-        <Path
-          d={createCurve(sizes.pocketOverhang, top + 0.5, sizes.pocketDip - 1)}
-          fill="none"
-          stroke={colors.weaveDark}
-          strokeWidth={2 * SHADOW_SIZE}
-        />
-        <Path d={outline} fill={colors.shadow} transform="translate(0 2)" />
-        <Path d={outline} fill={colors.canvasRaised} />
-        <Path d={outline} fill={`url(#${weaveId})`} />
-        <Path d={topEdge} fill="none" stroke={colors.highlight} />
-        <StitchPath path={createCurve(2 * RIVET_INSET, top + 11, sizes.pocketDip - 2)} />
-        <Path
-          d={createRivets(4.6)}
-          fill={colors.brass}
-          stroke={colors.brassDark}
-          strokeWidth={0.7}
-        />
-        <Path d={createRivets(2.8, -0.9)} fill={colors.brassLight} />
-        <Path d={createRivets(1.6)} fill={colors.brassDark} />
-      </DecorationLayer>
-    </View>
+    <DecorationLayer style={styles.pocket}>
+      <WeavePattern id={weaveId} />
+      <Path d={cardShadow + createOutline(2)} fill={colors.pocketShadow} />
+      <Path d={createOutline(0)} fill={colors.canvasRaised} />
+      <Path d={createOutline(0)} fill={`url(#${weaveId})`} stroke={colors.weaveLight} />
+      <StitchPath path={createCurve(2 * RIVET_INSET, top + 11, sizes.pocketDip - 2)} />
+      <Path d={createRivets(3.2)} fill={colors.brassDark} stroke={colors.brass} strokeWidth={3} />
+      <Path
+        d={createRivets(2.4)}
+        fill="none"
+        stroke={colors.brassLight}
+        strokeDasharray={[0, 10, 5]}
+        strokeWidth={1.6}
+      />
+    </DecorationLayer>
   );
 }
 
 const styles = StyleSheet.create({
   pocket: {
+    position: 'relative',
     height: sizes.pocket + 2 * SHADOW_SIZE,
     marginTop: -POCKET_OVERLAP,
     marginHorizontal: -sizes.pocketOverhang,
-    pointerEvents: 'none',
   },
 });

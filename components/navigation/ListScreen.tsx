@@ -36,8 +36,9 @@ export function ListScreen<Item>({
           </>
         }
         contentContainerStyle={[styles.content, { paddingBottom: clearance + space.md }]}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        initialNumToRender={5}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={16}
         windowSize={4}
         // Android's default of true detaches the header's focused search field when rows change.
         removeClippedSubviews={false}

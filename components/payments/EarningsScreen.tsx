@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useCalendar } from '@/contexts/RegionalContext';
+import { useScreenSnapshot } from '@/hooks/useScreenSnapshot';
 import { getYear } from '@/utils/calendarDate';
 import { listEarningYears, listPaymentsInYear, rankClientsByEarnings } from '@/utils/earnings';
 import { ChoiceChipGroup } from '../common/ChoiceChipGroup';
@@ -14,7 +14,7 @@ import { ClientEarningsRow } from './ClientEarningsRow';
 import { YearEarningsCard } from './YearEarningsCard';
 
 export function EarningsScreen(): ReactElement {
-  const projects = useStoreValue('projects');
+  const { projects } = useScreenSnapshot();
   const { today, timeZone } = useCalendar();
   const [pickedYear, setPickedYear] = useState<number | null>(null);
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useCalendar, useFormatters } from '@/contexts/RegionalContext';
+import { useScreenSnapshot } from '@/hooks/useScreenSnapshot';
 import { useListQuery } from '@/hooks/useListQuery';
 import { pluralize } from '@/utils/pluralize';
 import { filterProjects, searchProjects, selectProjects } from '@/utils/projectFilters';
@@ -16,8 +16,8 @@ import { ProjectListScreen } from './ProjectListScreen';
 const FILTERS = ['all', 'dueThisWeek', 'overdue'] as const;
 
 export function ActiveProjectsScreen(): ReactElement {
-  const projects = useStoreValue('projects');
-  const lastCreatedProjectId = useStoreValue('lastCreatedProjectId');
+  const { projects, lastCreatedProjectId } = useScreenSnapshot();
+
   const calendar = useCalendar();
   const { formatAmount } = useFormatters();
   const query = useListQuery(FILTERS);

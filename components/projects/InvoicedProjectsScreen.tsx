@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useCalendar } from '@/contexts/RegionalContext';
+import { useScreenSnapshot } from '@/hooks/useScreenSnapshot';
 import { useListQuery } from '@/hooks/useListQuery';
 import { describeOutstanding } from '@/utils/projectDescriptions';
 import { searchProjects, selectProjects, type InvoiceFilter } from '@/utils/projectFilters';
@@ -32,7 +32,7 @@ const EMPTY_STATES: Record<InvoiceFilter, MessageCardProps> = {
 };
 
 export function InvoicedProjectsScreen(): ReactElement {
-  const projects = useStoreValue('projects');
+  const { projects } = useScreenSnapshot();
   const calendar = useCalendar();
   const query = useListQuery(FILTERS);
 
