@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { boxShadows, colors, radii, sizes, space } from '@/constants/designTokens';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useTabPreloading } from '@/hooks/useTabPreloading';
 import { BottomFade } from '../decoration/BottomFade';
 import { StitchedPanelBackground } from '../decoration/StitchedPanelBackground';
 import { SnapTabButton, type SnapTabButtonProps } from './SnapTabButton';
@@ -19,6 +20,7 @@ export const TAB_DEFINITIONS: Record<string, Pick<SnapTabButtonProps, 'label' | 
 export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { playHaptic } = usePlatformServices();
   const { bottomOffset } = useTabBarLayout();
+  useTabPreloading({ state, navigation });
 
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
     playHaptic('tap');

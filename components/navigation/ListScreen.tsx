@@ -5,9 +5,21 @@ import { space } from '@/constants/designTokens';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { CanvasScreen } from './CanvasScreen';
 
+/** The number of project cards that fill a screen below its header. */
+export const INITIAL_CARD_COUNT = 5;
+
+/** Overrides the defaults, which suit cards, for a list of short and cheap rows. */
+export const SHORT_ROW_BATCHING = { initialNumToRender: 11, maxToRenderPerBatch: 6 };
+
 interface ListScreenProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent'
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
 > {
   /** Scrolls with the list, so that large text leaves room for the rows. */
   header: ReactNode;
@@ -36,7 +48,7 @@ export function ListScreen<Item>({
           </>
         }
         contentContainerStyle={[styles.content, { paddingBottom: clearance + space.md }]}
-        initialNumToRender={5}
+        initialNumToRender={INITIAL_CARD_COUNT}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
         windowSize={4}

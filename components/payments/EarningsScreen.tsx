@@ -8,7 +8,7 @@ import { ChoiceChipGroup } from '../common/ChoiceChipGroup';
 import { IconButton } from '../common/IconButton';
 import { MessageCard } from '../common/MessageCard';
 import { SectionHeading } from '../common/SectionHeading';
-import { ListScreen } from '../navigation/ListScreen';
+import { ListScreen, SHORT_ROW_BATCHING } from '../navigation/ListScreen';
 import { ScreenTitleBar } from '../navigation/ScreenTitleBar';
 import { ClientEarningsRow } from './ClientEarningsRow';
 import { YearEarningsCard } from './YearEarningsCard';
@@ -34,6 +34,7 @@ export function EarningsScreen(): ReactElement {
 
   return (
     <ListScreen
+      {...SHORT_ROW_BATCHING}
       header={
         <>
           <ScreenTitleBar

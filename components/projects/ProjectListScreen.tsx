@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import type { ListQuery } from '@/hooks/useListQuery';
 import type { JoinedProject } from '@/types/model';
 import type { ListFilter } from '@/utils/projectFilters';
 import { CanvasNote } from '../common/CanvasNote';
 import { ChoiceChipGroup } from '../common/ChoiceChipGroup';
 import { SearchField } from '../common/SearchField';
-import { ListScreen } from '../navigation/ListScreen';
+import { INITIAL_CARD_COUNT, ListScreen } from '../navigation/ListScreen';
 import { SwipeableProjectItem } from './SwipeableProjectItem';
 import { getSwipeHint } from './swipeActions';
 import type { RowExitRegistry } from './useRowExitAnimation';
@@ -38,6 +38,10 @@ export function ProjectListScreen<Filter extends ListFilter>({
   const [exitRegistry] = useState<RowExitRegistry>(() => new Map());
   const onlyProject = projects.length === 1 ? projects[0] : undefined;
 
+  // FlatList would mount its whole render window for a new query before the first paint.
+  const queryKey = `${query.filter}:${query.searchText}`;
+  const isNewQuery = useDeferredValue(queryKey) !== queryKey;
+
   function selectFilter(filter: Filter): void {
     exitRegistry.clear();
     query.setFilter(filter);
@@ -60,7 +64,7 @@ export function ProjectListScreen<Filter extends ListFilter>({
           />
         </>
       }
-      data={projects}
+      data={isNewQuery ? projects.slice(0, INITIAL_CARD_COUNT) : projects}
       keyExtractor={(project) => project.id}
       renderItem={({ item }) => <SwipeableProjectItem project={item} exitRegistry={exitRegistry} />}
       ListEmptyComponent={emptyState}

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { LabelRow } from '../common/LabelRow';
 import { NoMatchesCard } from '../common/NoMatchesCard';
 import { SearchField } from '../common/SearchField';
-import { ListScreen } from '../navigation/ListScreen';
+import { ListScreen, SHORT_ROW_BATCHING } from '../navigation/ListScreen';
 import { ScreenTitleBar } from '../navigation/ScreenTitleBar';
 
 export function CurrencyScreen(): ReactElement {
@@ -30,6 +30,7 @@ export function CurrencyScreen(): ReactElement {
 
   return (
     <ListScreen
+      {...SHORT_ROW_BATCHING}
       header={
         <>
           <ScreenTitleBar title="Currency" summary="Settings" hasBackButton />

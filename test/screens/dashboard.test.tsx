@@ -45,6 +45,13 @@ test('a second tap on a counter clears the search and applies its chip again', a
   expect(listCardNames()).toEqual(['Late']);
 });
 
+test('a counter’s chip stays applied while the other tabs preload', async () => {
+  await renderApp({ projects: PROJECTS });
+  await pressButton('1 Overdue');
+  for (let tabCount = 0; tabCount < 3; tabCount += 1) await advanceTime(500);
+  expect(listCardNames()).toEqual(['Late']);
+});
+
 test('Outstanding opens Invoiced', async () => {
   await renderApp({ projects: [createJoinedProject({ invoicedAt: '2026-11-01T15:00:00.000Z' })] });
   await pressButton('Outstanding, $450.00, 1 invoice waiting · 1 late');
