@@ -36,6 +36,7 @@ export default defineConfig({
       testMatch: 'captureScreenshots.ts',
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'icons', testDir: 'e2e/icons', testMatch: 'renderIcons.ts' },
     { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: 'runBenchmark.ts', timeout: 0 },
   ],
 });

@@ -14,8 +14,10 @@ export function createFormatters(
   }: Pick<DeviceLocale, 'languageTag' | 'regionCode' | 'decimalSeparator'>,
   currencyCode: string,
 ): Formatters {
+  // On iOS, separators follow the Region setting, which can differ from the language's region.
+  const amountLocale = regionCode ? `${languageTag.split('-')[0]}-${regionCode}` : languageTag;
   return {
-    ...createAmountFormatter(languageTag, currencyCode, decimalSeparator === ',' ? ',' : '.'),
+    ...createAmountFormatter(amountLocale, currencyCode, decimalSeparator === ',' ? ',' : '.'),
     ...createDateFormatter(regionCode),
     collator: new Intl.Collator(languageTag),
   };

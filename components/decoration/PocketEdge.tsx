@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Path } from 'react-native-svg';
+import { Defs, Path } from 'react-native-svg';
 import { colors, sizes, space } from '@/constants/designTokens';
 import { DecorationLayer } from './DecorationLayer';
 import { StitchPath } from './StitchPath';
@@ -40,7 +40,9 @@ export function PocketEdge(): ReactElement {
 
   return (
     <DecorationLayer style={styles.pocket}>
-      <WeavePattern id={weaveId} />
+      <Defs>
+        <WeavePattern id={weaveId} />
+      </Defs>
       <Path d={cardShadow + createOutline(2)} fill={colors.pocketShadow} />
       <Path d={createOutline(0)} fill={colors.canvasRaised} />
       <Path d={createOutline(0)} fill={`url(#${weaveId})`} stroke={colors.weaveLight} />

@@ -1,5 +1,5 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '@/constants/designTokens';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
@@ -10,6 +10,10 @@ export const INITIAL_CARD_COUNT = 5;
 
 /** Overrides the defaults, which suit cards, for a list of short and cheap rows. */
 export const SHORT_ROW_BATCHING = { initialNumToRender: 11, maxToRenderPerBatch: 6 };
+
+// In screen heights. Fewer mounted rows at rest make a search or a swipe cheaper.
+const RESTING_WINDOW_SIZE = 2;
+const SCROLLING_WINDOW_SIZE = 4;
 
 interface ListScreenProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -34,6 +38,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const { clearance } = useTabBarLayout();
+  const [isAtTop, setIsAtTop] = useState(true);
   useScrollToTop(listRef);
 
   return (
@@ -51,7 +56,8 @@ export function ListScreen<Item>({
         initialNumToRender={INITIAL_CARD_COUNT}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
-        windowSize={4}
+        windowSize={isAtTop ? RESTING_WINDOW_SIZE : SCROLLING_WINDOW_SIZE}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         // Android's default of true detaches the header's focused search field when rows change.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
