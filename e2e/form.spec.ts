@@ -21,7 +21,7 @@ test('a job with a new client takes two taps besides typing', async ({ page }) =
 });
 
 test('a failed write keeps the form and its input', async ({ page }) => {
-  await openPreview(page, '/project/new?failWrites=1');
+  await openPreview(page, '/project/create?failWrites=1');
   await getField(page, 'Project name').fill('Logo refresh');
   await getField(page, 'Client').fill('Harbor Bakery');
   await getButton(page, 'Save').tap();
@@ -30,7 +30,7 @@ test('a failed write keeps the form and its input', async ({ page }) => {
 });
 
 test('a swipe down with edits can be declined', async ({ page }) => {
-  await openPreview(page, '/project/new');
+  await openPreview(page, '/project/create');
   await getField(page, 'Project name').fill('Logo refresh');
   const release = await startDrag(getHeading(page, 'New project'), { y: 200 });
   await release();

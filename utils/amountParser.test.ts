@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/constants/limits';
 import { PROPERTY_OPTIONS } from '@/test/support/propertyOptions';
 import { createAmountFormatter, formatPlainAmount } from './amountFormat';

@@ -9,7 +9,7 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: colors.canvas },
 };
 
-const SHEET_ROUTE_NAMES = ['project/new', 'project/[id]', 'rename-client/[id]', 'payment-term'];
+const SHEET_ROUTE_NAMES = ['project/create', 'project/[id]', 'rename-client/[id]', 'payment-term'];
 const SHEET_OPTIONS = {
   presentation: 'modal',
   animation: Platform.OS === 'android' ? 'fade_from_bottom' : 'default',

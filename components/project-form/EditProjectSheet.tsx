@@ -61,7 +61,7 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
   }
 
   function openDuplicate(): void {
-    router.replace({ pathname: '/project/new', params: { templateId: project.id } });
+    router.replace({ pathname: '/project/create', params: { templateId: project.id } });
   }
 
   const isInvoiced = project.status === 'invoiced';

@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 
 /** `navigate` reuses a form that is already open, so a double tap opens one. */
 export function openNewProjectForm(): void {
-  router.navigate('/project/new');
+  router.navigate('/project/create');
 }

@@ -63,7 +63,7 @@ export function createProjectRow(overrides: Partial<Project> = {}): Project {
   };
 }
 
-export function toId(name: string) {
+function toId(name: string) {
   return name.toLowerCase().replace(/\W+/g, '-');
 }
 

@@ -11,7 +11,7 @@ import type { DeviceLocale } from '@/utils/deviceLocale';
 import { createDataset, NOW, TIME_ZONE } from './factories';
 import { createTestDatabase } from './testDatabase';
 
-export const SCREEN_WIDTH = 390;
+export const FRAME_WIDTH = 390;
 
 interface RenderOptions {
   projects?: JoinedProject[];
@@ -24,7 +24,7 @@ interface RenderOptions {
 
 function TestViewport({ children }: PropsWithChildren) {
   return (
-    <SafeAreaFrameContext value={{ x: 0, y: 0, width: SCREEN_WIDTH, height: 844 }}>
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width: FRAME_WIDTH, height: 844 }}>
       {children}
     </SafeAreaFrameContext>
   );

@@ -61,5 +61,3 @@ export function createTestDatabase(fileBytes?: Uint8Array) {
     close: () => database.close(),
   };
 }
-
-export type TestDatabase = ReturnType<typeof createTestDatabase>;

@@ -2,10 +2,10 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
-import { advanceTime, SCREEN_WIDTH } from './renderApp';
+import { advanceTime, FRAME_WIDTH } from './renderApp';
 
 export const EXIT_ANIMATION_TIMEOUT_MS = 300;
-export const FULL_SWIPE = 0.8 * SCREEN_WIDTH;
+export const FULL_SWIPE = 0.8 * FRAME_WIDTH;
 
 export async function pressElement(element: ReturnType<typeof screen.getByText>) {
   fireEvent.press(element);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listClientSummaries } from '@/utils/clientSummaries';
 import { listPaymentsInYear } from '@/utils/earnings';
 import { getInvoiceDate, sumAmounts } from '@/utils/paymentRules';

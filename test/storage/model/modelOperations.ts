@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseBackupText } from '@/services/backup/backupReader';
 import { serializeBackup } from '@/services/backup/backupWriter';
 import type { Command } from '@/services/Command';
