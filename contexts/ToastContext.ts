@@ -11,7 +11,8 @@ export interface UndoToastRequest {
 export interface ToastPresenter {
   showInfo: (message: string) => void;
   showError: (message: string) => void;
-  showUndo: (request: UndoToastRequest) => void;
+  /** Returns a function that dismisses the toast. */
+  showUndo: (request: UndoToastRequest) => () => void;
   dismissAll: () => void;
 }
 

@@ -120,3 +120,19 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await expect.poll(getBoxes).toEqual(initialBoxes);
   });
 }
+
+test('a toast still expires after a tap on its message', async ({ page }) => {
+  await openPreview(page, '/active?sample=1');
+  await swipeCard(getCards(page), FULL_SWIPE);
+  await getText(page, '“Logo refresh” invoiced').tap();
+  await expect(page.getByTestId('toast')).toHaveCount(0);
+});
+
+test('the older of two toasts can be undone', async ({ page }) => {
+  await openPreview(page, '/active?sample=3');
+  await swipeCard(getCard(page, 'Logo refresh'), FULL_SWIPE);
+  await swipeCard(getCard(page, 'Spring menu'), FULL_SWIPE);
+  await expect(getCards(page)).toHaveCount(0);
+  await page.getByTestId('toast').filter({ hasText: 'Logo refresh' }).getByRole('button').tap();
+  await expect(getCards(page)).toHaveText([/Logo refresh/]);
+});

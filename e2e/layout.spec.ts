@@ -9,6 +9,8 @@ function findClippedTexts(page: Page) {
   return page.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('#root [dir="auto"]:not(input, textarea)')]
       .filter((element) => element.checkVisibility() && element.textContent)
+      // The suggestions scroll horizontally.
+      .filter((element) => !element.closest('[data-testid="client-suggestions"]'))
       .filter((element) => {
         const range = document.createRange();
         range.selectNodeContents(element);

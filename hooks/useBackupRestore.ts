@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { RESTORE_UNDO_TIMEOUT_MS } from '@/constants/limits';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { useStoreValue } from '@/contexts/ProjectStoreContext';
+import { useProjectStore, useStoreValue } from '@/contexts/ProjectStoreContext';
 import { useToasts } from '@/contexts/ToastContext';
 import { readBackupFile } from '@/services/backup/backupReader';
 import type { BackupContents } from '@/services/backup/backupSchema';
@@ -28,10 +28,11 @@ interface BackupRestore {
 export function useBackupRestore(): BackupRestore {
   const { pickFile, requestConfirmation } = usePlatformServices();
   const projectCount = useStoreValue('projects').length;
+  const store = useProjectStore();
   const runCommand = useCommandRunner();
   const toasts = useToasts();
-  const picking = useExclusiveTask();
-  const restoring = useExclusiveTask();
+  const pickTask = useExclusiveTask();
+  const restoreTask = useExclusiveTask();
   const [backup, setBackup] = useState<BackupRestore['backup']>(null);
 
   async function pickBackup(): Promise<void> {
@@ -41,10 +42,17 @@ export function useBackupRestore(): BackupRestore {
     AccessibilityInfo.announceForAccessibility(result.error ?? 'The backup is ready to restore');
   }
 
-  async function undoRestore(undo: Command): Promise<boolean> {
-    // Undo toasts of actions on the restored data do not apply to the previous data.
-    toasts.dismissAll();
-    return (await runCommand(undo)) !== null;
+  function offerUndo(undo: Command): void {
+    const dismissToast = toasts.showUndo({
+      message: 'Backup restored',
+      timeoutMs: RESTORE_UNDO_TIMEOUT_MS,
+      onUndo: async () => (await runCommand(undo)) !== null,
+    });
+    // This Undo replaces all data, so it would erase any later write.
+    const unsubscribe = store.subscribe(() => {
+      dismissToast();
+      unsubscribe();
+    });
   }
 
   async function restoreBackup(contents: BackupContents): Promise<void> {
@@ -61,22 +69,18 @@ export function useBackupRestore(): BackupRestore {
     if (!isConfirmed) return;
 
     const result = await runCommand((context) => replaceDataset(context, contents));
-    const undo = result?.undo;
-    if (!undo) return;
+    if (!result?.undo) return;
+    // Earlier Undo toasts do not apply to the restored data.
     toasts.dismissAll();
-    toasts.showUndo({
-      message: 'Backup restored',
-      timeoutMs: RESTORE_UNDO_TIMEOUT_MS,
-      onUndo: () => undoRestore(undo),
-    });
+    offerUndo(result.undo);
     router.dismissTo('/');
   }
 
   return {
     backup,
-    isPicking: picking.isRunning,
-    isRestoring: restoring.isRunning,
-    pickBackup: () => void picking.runExclusively(pickBackup),
-    restoreBackup: (contents) => void restoring.runExclusively(() => restoreBackup(contents)),
+    isPicking: pickTask.isRunning,
+    isRestoring: restoreTask.isRunning,
+    pickBackup: () => void pickTask.runExclusively(pickBackup),
+    restoreBackup: (contents) => void restoreTask.runExclusively(() => restoreBackup(contents)),
   };
 }

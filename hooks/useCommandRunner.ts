@@ -14,7 +14,7 @@ export function useCommandRunner(): RunCommand {
   const { timeZone } = useCalendar();
 
   return (command) =>
-    store.execute(command, timeZone).catch(() => {
+    store.executeCommand(command, timeZone).catch(() => {
       toasts.showError(STORAGE_ERROR_MESSAGE);
       return null;
     });

@@ -10,7 +10,7 @@ interface FormSubmission {
    * Runs `task`, then leaves the screen with `navigate` unless it resolved to false or null.
    * Calls during a task or after a successful one are ignored.
    */
-  submit: <Result>(
+  submitForm: <Result>(
     task: () => Promise<Result | false | null>,
     navigate?: (result: Result) => void,
   ) => void;
@@ -40,7 +40,7 @@ export function useFormSubmission(hasEdits: boolean): FormSubmission {
     });
   });
 
-  function submit<Result>(
+  function submitForm<Result>(
     task: () => Promise<Result | false | null>,
     navigate?: (result: Result) => void,
   ): void {
@@ -54,5 +54,5 @@ export function useFormSubmission(hasEdits: boolean): FormSubmission {
     });
   }
 
-  return { isSubmitting: submission.isRunning, submit };
+  return { isSubmitting: submission.isRunning, submitForm };
 }

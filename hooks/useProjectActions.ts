@@ -10,13 +10,13 @@ import { useCommandRunner } from './useCommandRunner';
 
 /** Each action resolves to false when its write failed. */
 interface ProjectActions {
-  save: (
+  saveProject: (
     projectId: string,
     values: ProjectValues,
     transition?: ProjectTransition,
   ) => Promise<boolean>;
   applyTransition: (projectId: string, transition: ProjectTransition) => Promise<boolean>;
-  remove: (project: JoinedProject) => Promise<boolean>;
+  deleteProject: (project: JoinedProject) => Promise<boolean>;
 }
 
 export function useProjectActions(): ProjectActions {
@@ -41,14 +41,14 @@ export function useProjectActions(): ProjectActions {
   }
 
   return {
-    save: (projectId, values, transition) =>
+    saveProject: (projectId, values, transition) =>
       runProjectUpdate(
         (context) => saveProject(context, projectId, values, transition),
         transition,
       ),
     applyTransition: (projectId, transition) =>
       runProjectUpdate((context) => transitionProject(context, projectId, transition), transition),
-    async remove(project) {
+    async deleteProject(project) {
       const result = await runCommand((context) => deleteProject(context, project.id));
       if (result?.undo) offerUndo(describeDeletion(project), result.undo);
       return result !== null;

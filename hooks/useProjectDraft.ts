@@ -26,13 +26,15 @@ function getInputKey(errorKey: string): string {
   return errorKey.replace(/(invoicedOn|receivedOn)$/, 'amountText');
 }
 
+/** Unedited fields follow `initialDraft`, which an Undo can change while the form is open. */
 export function useProjectDraft(initialDraft: ProjectDraft): ProjectDraftController {
   const { today } = useCalendar();
   const formatter = useFormatters();
-  const [draft, setDraft] = useState(initialDraft);
+  const [edits, setEdits] = useState<Partial<ProjectDraft>>({});
   const [visibleErrorKeys, setVisibleErrorKeys] = useState<string[]>([]);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
 
+  const draft = { ...initialDraft, ...edits };
   const validation = validateProjectDraft(draft, { initialDraft, today, formatter });
   const errorEntries = Object.entries(validation.errors);
 
@@ -41,13 +43,16 @@ export function useProjectDraft(initialDraft: ProjectDraft): ProjectDraftControl
     hasEdits: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     errors: Object.fromEntries(errorEntries.filter(([key]) => visibleErrorKeys.includes(key))),
     updateDraft(changes, editedKey) {
-      setDraft((currentDraft) => ({ ...currentDraft, ...changes }));
+      setEdits((currentEdits) => ({ ...currentEdits, ...changes }));
       setVisibleErrorKeys((keys) => keys.filter((key) => key !== editedKey));
     },
     validateDraft() {
       setVisibleErrorKeys(errorEntries.map(([key]) => key));
       if (errorEntries[0]) {
-        inputs.get(getInputKey(errorEntries[0][0]))?.focus();
+        const input = inputs.get(getInputKey(errorEntries[0][0]));
+        // focus() scrolls to an input only when it does not have focus already.
+        input?.blur();
+        input?.focus();
         AccessibilityInfo.announceForAccessibility(Object.values(validation.errors).join('. '));
       }
       return validation.values;

@@ -14,7 +14,7 @@ type StoreLoadState =
 interface StoreLoader {
   loadState: StoreLoadState;
   isLoading: boolean;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 export function useStoreLoader(): StoreLoader {
@@ -45,5 +45,5 @@ export function useStoreLoader(): StoreLoader {
   const handleMount = useEffectEvent(startLoading);
   useEffect(() => handleMount(), []);
 
-  return { loadState, isLoading: isRunning, retry: startLoading };
+  return { loadState, isLoading: isRunning, retryLoad: startLoading };
 }

@@ -19,8 +19,8 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 function serializeCsv(rows: (string | null)[][], options: CsvOptions): string {
   const delimiter = options.decimalSeparator === ',' ? ';' : ',';
   // Any text with a possible delimiter is quoted, so a cell stays whole under either delimiter.
-  const quotes = (cell: string): boolean => /[,;\t]/.test(cell) && !/^[\d,]+$/.test(cell);
-  return `${BYTE_ORDER_MARK}${unparse(rows, { delimiter, quotes, escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  const shouldQuoteCell = (cell: string): boolean => /[,;\t]/.test(cell) && !/^[\d,]+$/.test(cell);
+  return `${BYTE_ORDER_MARK}${unparse(rows, { delimiter, quotes: shouldQuoteCell, escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
 function getStatusLabel(project: JoinedProject): string {

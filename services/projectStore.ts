@@ -18,7 +18,7 @@ export interface ExecutionResult extends CommandResult {
 export interface ProjectStore {
   getSnapshot: () => StoreSnapshot;
   subscribe: (listener: () => void) => () => void;
-  execute: (command: Command, timeZone: string) => Promise<ExecutionResult>;
+  executeCommand: (command: Command, timeZone: string) => Promise<ExecutionResult>;
   readDataset: () => Promise<Dataset>;
 }
 
@@ -65,7 +65,7 @@ export async function loadProjectStore(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    async execute(command, timeZone) {
+    async executeCommand(command, timeZone) {
       const result = await repository.runInTransaction(async (transaction) => {
         const now = new Date().toISOString();
         const commandResult = await command({ transaction, now, timeZone, removedClients });

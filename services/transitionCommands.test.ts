@@ -11,9 +11,9 @@ afterEach(() => {
 
 test('undo of invoicing after an edit reverts only status and invoicedAt', async () => {
   const app = await openTestStore(createDataset([createJoinedProject()]));
-  const { undo } = await app.transition(PROJECT_ID, 'invoice');
-  await app.save(PROJECT_ID, { name: 'Edited' });
-  await app.execute(undo!);
+  const { undo } = await app.transitionProject(PROJECT_ID, 'invoice');
+  await app.saveProject(PROJECT_ID, { name: 'Edited' });
+  await app.executeCommand(undo!);
   expect(app.findProject(PROJECT_ID)).toMatchObject({
     name: 'Edited',
     status: 'active',
@@ -23,16 +23,16 @@ test('undo of invoicing after an edit reverts only status and invoicedAt', async
 
 test('undo of invoicing after a delete recreates nothing', async () => {
   const app = await openTestStore(createDataset([createJoinedProject()]));
-  const { undo } = await app.transition(PROJECT_ID, 'invoice');
-  await app.remove(PROJECT_ID);
-  await app.execute(undo!);
+  const { undo } = await app.transitionProject(PROJECT_ID, 'invoice');
+  await app.deleteProject(PROJECT_ID);
+  await app.executeCommand(undo!);
   expect(app.database.readTables()).toMatchObject({ projects: [], clients: [] });
 });
 
 test('undo of moving back to active restores the previous invoicedAt', async () => {
   const app = await openTestStore(createDataset([createJoinedProject({ invoicedAt: NOW })]));
-  const { undo } = await app.transition(PROJECT_ID, 'reactivate');
-  await app.execute(undo!);
+  const { undo } = await app.transitionProject(PROJECT_ID, 'reactivate');
+  await app.executeCommand(undo!);
   expect(app.findProject(PROJECT_ID)).toMatchObject({ status: 'invoiced', invoicedAt: NOW });
 });
 
@@ -40,7 +40,7 @@ test('a zero-amount invoice can be marked paid', async () => {
   const app = await openTestStore(
     createDataset([createJoinedProject({ invoicedAt: NOW, amountMinor: 0 })]),
   );
-  await app.transition(PROJECT_ID, 'pay');
+  await app.transitionProject(PROJECT_ID, 'pay');
   expect(isPaid(app.findProject(PROJECT_ID)!)).toBe(true);
 });
 
@@ -55,7 +55,7 @@ test.each([
     timeZone,
   );
   jest.useFakeTimers({ now: new Date(now) });
-  await app.transition(PROJECT_ID, 'pay');
+  await app.transitionProject(PROJECT_ID, 'pay');
   expect(listPaymentsInYear(app.store.getSnapshot().projects, 2027)).toMatchObject([
     { receivedOn: '2027-12-31' },
   ]);

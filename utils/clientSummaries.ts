@@ -6,7 +6,7 @@ import { compareNewestFirst } from './projectOrder';
 import { getSubtotal, sumOwedAmounts, type Subtotal } from './projectTotals';
 import { filterBySearch } from './searchText';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 6;
 
 export interface ClientSummary {
   id: string;

@@ -12,7 +12,7 @@ import { parseClientName, parseNotes, parseProjectName } from './fieldParsers';
 import { sumAmounts } from './paymentRules';
 
 export interface ValidationContext {
-  /** The draft with which the form opened. Rules for new input skip its unchanged values. */
+  /** The draft without edits. Rules for new input skip its unchanged values. */
   initialDraft: ProjectDraft;
   today: CalendarDate;
   formatter: AmountFormatter;

@@ -16,7 +16,7 @@ const FONTS = { [MARKER_FONT_FAMILY]: PermanentMarker_400Regular, ...Ionicons.fo
 /** Keeps the splash screen until the fonts and the database have loaded or failed. */
 export function LaunchGate({ children }: PropsWithChildren): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const { loadState, isLoading, retry } = useStoreLoader();
+  const { loadState, isLoading, retryLoad } = useStoreLoader();
   const isSettled = (areFontsLoaded || fontError !== null) && loadState.status !== 'loading';
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function LaunchGate({ children }: PropsWithChildren): ReactElement | null
       title="Can’t open your projects"
       message="Nothing was changed or deleted. Check that your phone has free storage, then try again."
     >
-      <ActionButton label="Retry" icon="refresh" isBusy={isLoading} onPress={retry} />
+      <ActionButton label="Retry" icon="refresh" isBusy={isLoading} onPress={retryLoad} />
     </FullScreenMessage>
   );
 }

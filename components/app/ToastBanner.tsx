@@ -18,6 +18,7 @@ export interface ToastBannerProps {
   timeoutMs: number;
   isError?: boolean;
   onUndo?: () => void;
+  onTimeout: () => void;
 }
 
 export function ToastBanner({
@@ -25,12 +26,18 @@ export function ToastBanner({
   timeoutMs,
   isError = false,
   onUndo,
+  onTimeout,
 }: ToastBannerProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const remainingFraction = useSharedValue(1);
   const countdownStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: remainingFraction.get() }],
   }));
+
+  useEffect(() => {
+    const timer = setTimeout(onTimeout, timeoutMs);
+    return () => clearTimeout(timer);
+  }, [onTimeout, timeoutMs]);
 
   useEffect(() => {
     // With reduced motion, the bar shrinks in one step each second.

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 import { space } from '@/constants/designTokens';
 import { TOAST_TIMEOUT_MS } from '@/constants/limits';
@@ -7,32 +7,31 @@ import { ToastContext, type ToastPresenter, type UndoToastRequest } from '@/cont
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { createId } from '@/services/createId';
 import { ToastBanner, type ToastBannerProps } from './ToastBanner';
+import { ToastOverlay } from './ToastOverlay';
 
 // sonner-native evicts toasts beyond this count, which is more than a user can cause in one timeout.
 const MAX_TOAST_COUNT = 20;
-// sonner-native adds this to each toast's duration.
-const ENTER_ANIMATION_MS = 300;
 
-function showToast(id: string, bannerProps: ToastBannerProps): void {
-  // A new key restarts the countdown when a toast with the same id is replaced.
-  toast.custom(<ToastBanner key={createId()} {...bannerProps} />, {
-    id,
-    duration: bannerProps.timeoutMs - ENTER_ANIMATION_MS,
-  });
+function showToast(id: string, bannerProps: Omit<ToastBannerProps, 'onTimeout'>): void {
+  // The banner owns the timeout, because a tap pauses sonner-native's timer and never resumes it.
+  // A new key restarts the timeout when a toast with the same id is replaced.
+  const banner = (
+    <ToastBanner key={createId()} {...bannerProps} onTimeout={() => toast.dismiss(id)} />
+  );
+  toast.custom(banner, { id, duration: Infinity });
   // sonner-native announces nothing on iOS.
   const { message, onUndo } = bannerProps;
   AccessibilityInfo.announceForAccessibility(onUndo ? `${message}. Undo is available.` : message);
 }
 
-function showUndo(request: UndoToastRequest): void {
-  const id = createId();
+function showUndoToast(id: string, request: UndoToastRequest): void {
   let isUsed = false;
 
   async function runUndo(): Promise<void> {
     if (isUsed) return;
     isUsed = true;
     toast.dismiss(id);
-    if (!(await request.onUndo())) showUndo(request);
+    if (!(await request.onUndo())) showUndoToast(id, request);
   }
 
   showToast(id, {
@@ -50,8 +49,10 @@ const TOAST_PRESENTER: ToastPresenter = {
     showToast('error', { message, timeoutMs: TOAST_TIMEOUT_MS, isError: true });
   },
   showUndo(request) {
+    const id = createId();
     Keyboard.dismiss();
-    showUndo(request);
+    showUndoToast(id, request);
+    return () => void toast.dismiss(id);
   },
   dismissAll: () => void toast.dismiss(),
 };
@@ -67,7 +68,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         gap={space.sm}
         visibleToasts={MAX_TOAST_COUNT}
         swipeToDismissDirection="left"
+        positionerStyle={styles.positioner}
+        ToasterOverlayWrapper={ToastOverlay}
       />
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android delivers no touch to a toast that is translated beyond its container's bounds.
+  positioner: { top: 0 },
+});

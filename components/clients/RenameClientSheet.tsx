@@ -15,13 +15,13 @@ interface RenameClientSheetProps {
 
 export function RenameClientSheet({ client }: RenameClientSheetProps): ReactElement {
   const field = useParsedField(client.name, (text) => parseClientName(text, 'Name'));
-  const { isSubmitting, submit } = useFormSubmission(field.hasEdits);
+  const { isSubmitting, submitForm } = useFormSubmission(field.hasEdits);
   const renameOrMerge = useClientRename(client);
 
   function saveName(): void {
     const name = field.validateText();
     if (name === undefined) return;
-    submit(
+    submitForm(
       () => renameOrMerge(name),
       (id) => router.dismissTo({ pathname: '/clients/[id]', params: { id } }),
     );

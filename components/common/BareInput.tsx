@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
+    marginRight: space.sm,
     paddingHorizontal: 0,
     paddingVertical: space.md,
     fontSize: textVariants.body.fontSize,

@@ -34,19 +34,25 @@ export function LabelRow({
 }: LabelRowProps): ReactElement {
   const isRadio = isSelected !== undefined;
   const accessibilityLabel = [title, value, subtitle].filter(Boolean).join(', ');
+  const chevron = onPress && !isRadio && (
+    <AppIcon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />
+  );
   const label = (
     <FabricLabel isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
         {icon && <AppIcon name={icon} color="primary" size={sizes.iconLarge} />}
         <View style={styles.content}>
-          <View style={styles.titleLine}>
-            <AppText
-              variant={titleColor === 'primary' ? 'heading' : 'bodyStrong'}
-              color={titleColor}
-            >
-              {title}
-            </AppText>
-            {valueElement ?? (!!value && <AppText color="textSecondary">{value}</AppText>)}
+          <View style={styles.row}>
+            <View style={styles.titleLine}>
+              <AppText
+                variant={titleColor === 'primary' ? 'heading' : 'bodyStrong'}
+                color={titleColor}
+              >
+                {title}
+              </AppText>
+              {valueElement ?? (!!value && <AppText color="textSecondary">{value}</AppText>)}
+            </View>
+            {!!value && chevron}
           </View>
           {!!subtitle && (
             <AppText variant="caption" color="textSecondary">
@@ -61,9 +67,7 @@ export function LabelRow({
             size={sizes.iconLarge}
           />
         )}
-        {onPress && !isRadio && (
-          <AppIcon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />
-        )}
+        {!value && chevron}
       </View>
     </FabricLabel>
   );
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   content: { flex: 1 },
   titleLine: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -5,6 +5,9 @@ import { space } from '@/constants/designTokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
+// A longer title would take more than two lines at the large size.
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface ScreenTitleBarProps {
   title: string;
   summary: string;
@@ -19,18 +22,19 @@ export function ScreenTitleBar({
   action,
 }: ScreenTitleBarProps): ReactElement {
   const navigation = useNavigation();
+  const detailVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'detailTitle';
   return (
     <View style={styles.bar}>
       {hasBackButton && (
         <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={navigation.goBack} />
       )}
       <View style={styles.titles}>
-        <AppText variant="captionStrong" color="onCanvasSecondary">
+        <AppText variant="captionStrong" color="onCanvasSecondary" maxFontSizeMultiplier={1.4}>
           {summary}
         </AppText>
         <AppText
           role="heading"
-          variant={hasBackButton ? 'detailTitle' : 'screenTitle'}
+          variant={hasBackButton ? detailVariant : 'screenTitle'}
           color="onCanvas"
         >
           {title}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import { listRecentClientNames, suggestClientNames } from '@/utils/clientSummaries';
-import { ChoiceChipGroup } from '../common/ChoiceChipGroup';
 import { LabeledInput, type LabeledInputProps } from '../common/LabeledInput';
+import { ClientSuggestions } from './ClientSuggestions';
 
 interface ClientFieldProps extends Pick<LabeledInputProps, 'ref' | 'error'> {
   value: string;
@@ -39,12 +39,7 @@ export function ClientField({
       onSubmitEditing={onComplete}
       footer={
         suggestions.length > 0 && (
-          <ChoiceChipGroup
-            accessibilityLabel="Client suggestions"
-            surface="kraft"
-            options={suggestions.map((name) => ({ value: name, label: name }))}
-            onSelect={selectSuggestion}
-          />
+          <ClientSuggestions names={suggestions} onSelect={selectSuggestion} />
         )
       }
     />

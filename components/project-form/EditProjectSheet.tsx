@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SHARE_ERROR_MESSAGE } from '@/constants/messages';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useCalendar, useFormatters } from '@/contexts/RegionalContext';
@@ -29,17 +29,14 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
   const { timeZone } = useCalendar();
   const formatters = useFormatters();
   const toasts = useToasts();
-  const [initialDraft] = useState(() =>
-    createEditDraft(project, formatters.decimalSeparator, timeZone),
-  );
-  const form = useProjectDraft(initialDraft);
-  const { isSubmitting, submit } = useFormSubmission(form.hasEdits);
+  const form = useProjectDraft(createEditDraft(project, formatters.decimalSeparator, timeZone));
+  const { isSubmitting, submitForm } = useFormSubmission(form.hasEdits);
   const projectActions = useProjectActions();
   const deletePrompt = useExclusiveTask();
 
   function saveDraft(transition?: ProjectTransition): void {
     const values = form.validateDraft();
-    if (values) submit(() => projectActions.save(project.id, values, transition));
+    if (values) submitForm(() => projectActions.saveProject(project.id, values, transition));
   }
 
   async function confirmAndDelete(): Promise<void> {
@@ -49,7 +46,7 @@ export function EditProjectSheet({ project }: EditProjectSheetProps): ReactEleme
       confirmLabel: 'Delete',
       cancelLabel: 'Keep it',
     });
-    if (isConfirmed) submit(() => projectActions.remove(project));
+    if (isConfirmed) submitForm(() => projectActions.deleteProject(project));
   }
 
   function sendReminder(): void {

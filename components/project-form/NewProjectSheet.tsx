@@ -19,12 +19,12 @@ export function NewProjectSheet(): ReactElement {
     return template ? createDuplicateDraft(template, decimalSeparator) : EMPTY_PROJECT_DRAFT;
   });
   const form = useProjectDraft(initialDraft);
-  const { isSubmitting, submit } = useFormSubmission(form.hasEdits);
+  const { isSubmitting, submitForm } = useFormSubmission(form.hasEdits);
   const projectActions = useProjectActions();
 
   function saveDraft(): void {
     const values = form.validateDraft();
-    if (values) submit(() => projectActions.save(createId(), values));
+    if (values) submitForm(() => projectActions.saveProject(createId(), values));
   }
 
   return (

@@ -53,7 +53,7 @@ export const SwipeableProjectItem = memo(function SwipeableProjectItem({
     void runExclusively(async () => {
       await playExit(action.sign);
       const isSaved = await (action.name === 'delete'
-        ? projectActions.remove(project)
+        ? projectActions.deleteProject(project)
         : projectActions.applyTransition(project.id, action.name));
       if (isSaved) return;
       setCrossedSign(0);

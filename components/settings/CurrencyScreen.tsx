@@ -15,7 +15,7 @@ export function CurrencyScreen(): ReactElement {
   const { currencyCode } = useStoreValue('settings');
   const saveSettings = useSettingsUpdate();
   const toasts = useToasts();
-  const { submit } = useFormSubmission(false);
+  const { submitForm } = useFormSubmission(false);
   const [searchText, setSearchText] = useState('');
   // The order does not follow a selection, so that rows stay in position while the screen closes.
   const [initialCode] = useState(currencyCode);
@@ -49,7 +49,7 @@ export function CurrencyScreen(): ReactElement {
           isSelected={item.code === currencyCode}
           isFirst={index === 0}
           isLast={index === currencies.length - 1}
-          onPress={() => submit(() => saveCurrency(item.code))}
+          onPress={() => submitForm(() => saveCurrency(item.code))}
         />
       )}
       ListEmptyComponent={<NoMatchesCard message="Try a name, country or code." />}

@@ -15,11 +15,11 @@ export function PaymentTermSheet(): ReactElement {
   const settings = useStoreValue('settings');
   const saveSettings = useSettingsUpdate();
   const field = useParsedField(String(settings.paymentTermDays), parsePaymentTerm);
-  const { isSubmitting, submit } = useFormSubmission(field.hasEdits);
+  const { isSubmitting, submitForm } = useFormSubmission(field.hasEdits);
 
   function saveTerm(): void {
     const paymentTermDays = field.validateText();
-    if (paymentTermDays !== undefined) submit(() => saveSettings({ paymentTermDays }));
+    if (paymentTermDays !== undefined) submitForm(() => saveSettings({ paymentTermDays }));
   }
 
   return (

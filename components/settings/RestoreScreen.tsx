@@ -8,7 +8,7 @@ export function RestoreScreen(): ReactElement {
   return (
     <ScrollScreen header={<ScreenTitleBar title="Restore" summary="Your data" hasBackButton />}>
       <RestoreCard />
-      <CanvasNote>Restoring replaces everything on this phone.</CanvasNote>
+      <CanvasNote>Restoring replaces all data on this phone.</CanvasNote>
     </ScrollScreen>
   );
 }

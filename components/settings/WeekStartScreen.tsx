@@ -15,7 +15,7 @@ const WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 export function WeekStartScreen(): ReactElement {
   const { weekStartsOn } = useStoreValue('settings');
   const saveSettings = useSettingsUpdate();
-  const { submit } = useFormSubmission(false);
+  const { submitForm } = useFormSubmission(false);
 
   return (
     <ScrollScreen
@@ -29,7 +29,7 @@ export function WeekStartScreen(): ReactElement {
             isSelected={weekday === weekStartsOn}
             isFirst={index === 0}
             isLast={index === WEEKDAYS.length - 1}
-            onPress={() => submit(() => saveSettings({ weekStartsOn: weekday }))}
+            onPress={() => submitForm(() => saveSettings({ weekStartsOn: weekday }))}
           />
         ))}
       </View>

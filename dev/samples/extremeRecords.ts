@@ -18,7 +18,7 @@ const NAME_SOURCES = [
 ] as const;
 
 function repeatToLength(text: string, length: number): string {
-  return `${text.repeat(length).slice(0, length - 1)}x`;
+  return text.repeat(length).slice(0, length).replace(/ $/, '.');
 }
 
 function createExtremeSample(index: number): SampleProject {

@@ -72,7 +72,7 @@ export async function readBackupFile(file: PickedFile): Promise<ParseResult<Back
   } catch {
     return {
       error:
-        'This isn’t a Toolroll backup in UTF-8 text. If you edited it, save it again as UTF-8.',
+        'This file is cut short or isn’t a Toolroll backup. If you edited it, save it again as UTF-8.',
     };
   }
   return parseBackupText(text);

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { PickedFile, SharedFile } from './PlatformServices';
 
 /**
@@ -26,14 +27,16 @@ export async function shareFile({
 export async function pickFile<Result>(
   readFile: (file: PickedFile) => Promise<Result>,
 ): Promise<Result | null> {
+  // Android reads the original in place, so that an oversized file is refused without a copy.
+  const isCopied = Platform.OS === 'ios';
   // Android can label JSON as application/octet-stream, so every type is accepted.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopied });
   if (!assets?.[0]) return null;
 
-  const cachedCopy = new File(assets[0].uri);
+  const file = new File(assets[0].uri);
   try {
-    return await readFile({ byteCount: cachedCopy.size, readBytes: () => cachedCopy.bytes() });
+    return await readFile({ byteCount: file.size, readBytes: () => file.bytes() });
   } finally {
-    cachedCopy.delete();
+    if (isCopied) file.delete();
   }
 }

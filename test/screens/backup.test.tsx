@@ -3,7 +3,13 @@ import { SHARE_ERROR_MESSAGE, STORAGE_ERROR_MESSAGE } from '@/constants/messages
 import { serializeBackup } from '@/services/backup/backupWriter';
 import { createDataset, createJoinedProject, NOW } from '../support/factories';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { FULL_SWIPE, openTab, pressButton, swipeCard } from '../support/userActions';
+import {
+  createProjectInForm,
+  FULL_SWIPE,
+  openTab,
+  pressButton,
+  swipeCard,
+} from '../support/userActions';
 
 const PHONE_PROJECTS = [createJoinedProject()];
 const BACKUP_TEXT = serializeBackup(
@@ -136,6 +142,13 @@ describe('restore', () => {
     await openTab('Dashboard');
     await pressButton('Restore this backup');
     expect(screen.getByTestId('toast')).toHaveTextContent(/^Backup restored/);
+  });
+
+  test('a later write dismisses Undo, which would erase it', async () => {
+    await openRestorePreview();
+    await pressButton('Restore this backup');
+    await createProjectInForm();
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   test('a failed write shows the error toast and keeps the preview', async () => {

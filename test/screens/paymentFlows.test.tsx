@@ -83,6 +83,20 @@ test('a payment and other edits are saved together', async () => {
   });
 });
 
+test('Save in an open form does not reinsert a payment that Undo removed', async () => {
+  const { database } = await renderApp({
+    projects: [createJoinedProject({ invoicedAt: NOW })],
+    url: '/invoiced',
+  });
+  await swipeCard('logo-refresh', FULL_SWIPE);
+  await pressChip('Paid');
+  await openProject('Invoiced');
+  typeText('Notes', 'Edited');
+  await pressButton('Undo');
+  await pressButton('Save');
+  expect(database.readTables()).toMatchObject({ projects: [{ notes: 'Edited' }], payments: [] });
+});
+
 test('a removed payment is deleted on Save', async () => {
   const { database } = await renderApp({ projects: [PARTLY_PAID], url: FORM_URL });
   await pressButton('Remove payment 1');

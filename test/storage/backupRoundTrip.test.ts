@@ -79,7 +79,7 @@ test('any dataset, backed up and restored into an empty database, is identical',
 
     const backup = await readBackupFile({ byteCount: bytes.length, readBytes: async () => bytes });
     expect(backup.error).toBeUndefined();
-    await target.replace(backup.value!);
+    await target.replaceDataset(backup.value!);
 
     expect(target.database.readTables()).toEqual(source.database.readTables());
     expect(target.database.readTables().projects).toEqual(sortById(dataset.projects));

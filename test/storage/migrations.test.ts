@@ -51,7 +51,7 @@ test.each(listVersions(BACKUP_VERSION))(
     const text = readFixture(`backup-${backupVersion}.json`);
     const { format, version, exportedAt, ...expectedDataset } = JSON.parse(text);
     const app = await openTestStore();
-    await app.replace(parseBackupText(text).value!);
+    await app.replaceDataset(parseBackupText(text).value!);
     expect(await app.store.readDataset()).toMatchObject(expectedDataset);
   },
 );

@@ -19,14 +19,15 @@ describe.each([
   ['SQLite', openSqlite],
 ])('%s repository', (_name, openRepository) => {
   let repository: Awaited<ReturnType<typeof openRepository>>;
-  const run = <Result>(operation: (transaction: RepositoryTransaction) => Promise<Result>) =>
-    repository.runInTransaction(operation);
-  const listProjects = () => run((transaction) => transaction.listProjects('all'));
-  const listClients = () => run((transaction) => transaction.listClients());
+  const runTransaction = <Result>(
+    operation: (transaction: RepositoryTransaction) => Promise<Result>,
+  ) => repository.runInTransaction(operation);
+  const listProjects = () => runTransaction((transaction) => transaction.listProjects('all'));
+  const listClients = () => runTransaction((transaction) => transaction.listClients());
 
   beforeEach(async () => {
     repository = await openRepository();
-    await run(async (transaction) => {
+    await runTransaction(async (transaction) => {
       await transaction.upsertClients([NOVA, HARBOR]);
       await transaction.upsertProjects([PROJECT]);
       await transaction.upsertPayments([PAYMENT]);
@@ -34,13 +35,15 @@ describe.each([
   });
 
   test('has no settings before they are written', async () => {
-    expect(await run((transaction) => transaction.readSettings())).toBeNull();
+    expect(await runTransaction((transaction) => transaction.readSettings())).toBeNull();
   });
 
   test('reads the latest settings', async () => {
-    await run((transaction) => transaction.writeSettings({ ...SETTINGS, currencyCode: 'EUR' }));
-    await run((transaction) => transaction.writeSettings(SETTINGS));
-    expect(await run((transaction) => transaction.readSettings())).toEqual(SETTINGS);
+    await runTransaction((transaction) =>
+      transaction.writeSettings({ ...SETTINGS, currencyCode: 'EUR' }),
+    );
+    await runTransaction((transaction) => transaction.writeSettings(SETTINGS));
+    expect(await runTransaction((transaction) => transaction.readSettings())).toEqual(SETTINGS);
   });
 
   test('joins the client name and the payments', async () => {
@@ -55,12 +58,14 @@ describe.each([
       { id: 'b', dueDate: '2027-02-01' },
       { id: 'c', dueDate: '2027-01-01' },
     ];
-    await run((transaction) => transaction.upsertProjects(projects.map(createProjectRow)));
+    await runTransaction((transaction) =>
+      transaction.upsertProjects(projects.map(createProjectRow)),
+    );
     expect((await listProjects()).map(({ id }) => id)).toEqual(['c', 'b', PROJECT.id, 'a']);
   });
 
   test('orders payments by receivedOn', async () => {
-    await run((transaction) =>
+    await runTransaction((transaction) =>
       transaction.upsertPayments([createPayment({ id: 'z', receivedOn: '2026-01-01' })]),
     );
     expect((await listProjects())[0].payments.map(({ id }) => id)).toEqual(['z', PAYMENT.id]);
@@ -69,50 +74,54 @@ describe.each([
   test.each([{ projectId: 'other' }, { clientId: NOVA.id }])(
     'restricts projects to the scope %j',
     async (scope) => {
-      await run((transaction) =>
+      await runTransaction((transaction) =>
         transaction.upsertProjects([createProjectRow({ id: 'other', clientId: NOVA.id })]),
       );
-      expect(await run((transaction) => transaction.listProjects(scope))).toMatchObject([
+      expect(await runTransaction((transaction) => transaction.listProjects(scope))).toMatchObject([
         { id: 'other', payments: [] },
       ]);
     },
   );
 
   test('keeps the payments of an updated project', async () => {
-    await run((transaction) => transaction.upsertProjects([{ ...PROJECT, name: 'Edited' }]));
+    await runTransaction((transaction) =>
+      transaction.upsertProjects([{ ...PROJECT, name: 'Edited' }]),
+    );
     expect(await listProjects()).toMatchObject([{ name: 'Edited', payments: [PAYMENT] }]);
   });
 
   test('deletes the payments of a deleted project', async () => {
-    await run((transaction) => transaction.deleteProject(PROJECT.id));
-    await run((transaction) => transaction.upsertProjects([PROJECT]));
+    await runTransaction((transaction) => transaction.deleteProject(PROJECT.id));
+    await runTransaction((transaction) => transaction.upsertProjects([PROJECT]));
     expect(await listProjects()).toMatchObject([{ payments: [] }]);
   });
 
   test('deletes payments by id', async () => {
-    await run((transaction) => transaction.deletePayments([PAYMENT.id]));
+    await runTransaction((transaction) => transaction.deletePayments([PAYMENT.id]));
     expect(await listProjects()).toMatchObject([{ payments: [] }]);
   });
 
   test('finds a client by name in any case', async () => {
-    expect(await run((transaction) => transaction.findClientByName('NÖVA'))).toEqual(NOVA);
+    expect(await runTransaction((transaction) => transaction.findClientByName('NÖVA'))).toEqual(
+      NOVA,
+    );
   });
 
   test('returns null for an unknown client id', async () => {
-    expect(await run((transaction) => transaction.findClientById('unknown'))).toBeNull();
+    expect(await runTransaction((transaction) => transaction.findClientById('unknown'))).toBeNull();
   });
 
   test('reassigns a client’s projects', async () => {
-    await run((transaction) => transaction.reassignProjects(HARBOR.id, NOVA.id));
+    await runTransaction((transaction) => transaction.reassignProjects(HARBOR.id, NOVA.id));
     expect(
-      await run((transaction) =>
+      await runTransaction((transaction) =>
         Promise.all([transaction.hasProjects(HARBOR.id), transaction.hasProjects(NOVA.id)]),
       ),
     ).toEqual([false, true]);
   });
 
   test('deletes all records', async () => {
-    await run((transaction) => transaction.deleteAllRecords());
+    await runTransaction((transaction) => transaction.deleteAllRecords());
     expect([await listClients(), await listProjects()]).toEqual([[], []]);
   });
 
@@ -131,11 +140,11 @@ describe.each([
     ],
     ['deleting a client with projects', (transaction) => transaction.deleteClient(HARBOR.id)],
   ])('rejects %s', async (_case, operation) => {
-    await expect(run(operation)).rejects.toThrow(StorageError);
+    await expect(runTransaction(operation)).rejects.toThrow(StorageError);
   });
 
   test('rolls back the earlier writes of a failed transaction', async () => {
-    const result = run(async (transaction) => {
+    const result = runTransaction(async (transaction) => {
       await transaction.deleteClient(NOVA.id);
       repository.failNextWrite();
       await transaction.deleteProject(PROJECT.id);
@@ -147,8 +156,8 @@ describe.each([
   test('isolates a transaction from a concurrent one that fails', async () => {
     repository.failNextWrite();
     await Promise.allSettled([
-      run((transaction) => transaction.deleteAllRecords()),
-      run((transaction) => transaction.deleteClient(NOVA.id)),
+      runTransaction((transaction) => transaction.deleteAllRecords()),
+      runTransaction((transaction) => transaction.deleteClient(NOVA.id)),
     ]);
     expect(await listClients()).toEqual([HARBOR]);
   });

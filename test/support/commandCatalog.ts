@@ -14,19 +14,19 @@ const PAYMENT = { id: 'new-payment', amountMinor: 500, receivedOn: TODAY };
 type PrepareCommand = (app: TestStore) => Promise<() => Promise<ExecutionResult>>;
 
 const FORWARD_COMMANDS: Record<string, (app: TestStore) => Promise<ExecutionResult>> = {
-  create: (app) => app.save('new', { clientName: 'Third' }),
-  edit: (app) => app.save('active', { clientName: 'Third', payments: [PAYMENT] }),
-  'edit and invoice': (app) => app.save('active', { clientName: 'First' }, 'invoice'),
-  invoice: (app) => app.transition('active', 'invoice'),
-  reactivate: (app) => app.transition('invoiced', 'reactivate'),
-  pay: (app) => app.transition('invoiced', 'pay'),
-  delete: (app) => app.remove('invoiced'),
-  rename: (app) => app.rename('first', 'Renamed'),
-  merge: (app) => app.merge('first', 'second'),
+  create: (app) => app.saveProject('new', { clientName: 'Third' }),
+  edit: (app) => app.saveProject('active', { clientName: 'Third', payments: [PAYMENT] }),
+  'edit and invoice': (app) => app.saveProject('active', { clientName: 'First' }, 'invoice'),
+  invoice: (app) => app.transitionProject('active', 'invoice'),
+  reactivate: (app) => app.transitionProject('invoiced', 'reactivate'),
+  pay: (app) => app.transitionProject('invoiced', 'pay'),
+  delete: (app) => app.deleteProject('invoiced'),
+  rename: (app) => app.renameClient('first', 'Renamed'),
+  merge: (app) => app.mergeClients('first', 'second'),
   'update settings': (app) =>
-    app.execute((context) => updateSettings(context, { paymentTermDays: 7 })),
+    app.executeCommand((context) => updateSettings(context, { paymentTermDays: 7 })),
   restore: (app) =>
-    app.replace(
+    app.replaceDataset(
       createDataset([createJoinedProject({ payments: [{}] })], {
         ...SETTINGS,
         currencyCode: 'EUR',
@@ -44,7 +44,7 @@ export const COMMANDS: [name: string, prepareCommand: PrepareCommand][] = [
     `undo ${name}`,
     async (app) => {
       const { undo } = await FORWARD_COMMANDS[name](app);
-      return () => app.execute(undo!);
+      return () => app.executeCommand(undo!);
     },
   ]),
 ];

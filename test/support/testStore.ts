@@ -15,29 +15,34 @@ export async function openTestStore(dataset = createDataset([]), timeZone = TIME
   const repository = await database.openRepository();
   await repository.runInTransaction((transaction) => writeDataset(transaction, dataset));
   const store = await loadProjectStore(repository, SETTINGS);
-  const execute = (command: Command) => store.execute(command, timeZone);
+  const executeCommand = (command: Command) => store.executeCommand(command, timeZone);
 
   return {
     database,
     repository,
     store,
-    execute,
+    executeCommand,
     findProject: (projectId: string) =>
       store.getSnapshot().projects.find(({ id }) => id === projectId),
     listClientNames: () => database.readTables().clients.map(({ name }) => name),
-    save: (
+    saveProject: (
       projectId: string,
       values: Partial<ProjectValues> = {},
       transition?: ProjectTransition,
-    ) => execute((context) => saveProject(context, projectId, createValues(values), transition)),
-    transition: (projectId: string, transition: ProjectTransition) =>
-      execute((context) => transitionProject(context, projectId, transition)),
-    remove: (projectId: string) => execute((context) => deleteProject(context, projectId)),
-    rename: (clientId: string, name: string) =>
-      execute((context) => renameClient(context, clientId, name)),
-    merge: (sourceId: string, targetId: string) =>
-      execute((context) => mergeClients(context, sourceId, targetId)),
-    replace: (nextDataset: Dataset) => execute((context) => replaceDataset(context, nextDataset)),
+    ) =>
+      executeCommand((context) =>
+        saveProject(context, projectId, createValues(values), transition),
+      ),
+    transitionProject: (projectId: string, transition: ProjectTransition) =>
+      executeCommand((context) => transitionProject(context, projectId, transition)),
+    deleteProject: (projectId: string) =>
+      executeCommand((context) => deleteProject(context, projectId)),
+    renameClient: (clientId: string, name: string) =>
+      executeCommand((context) => renameClient(context, clientId, name)),
+    mergeClients: (sourceId: string, targetId: string) =>
+      executeCommand((context) => mergeClients(context, sourceId, targetId)),
+    replaceDataset: (nextDataset: Dataset) =>
+      executeCommand((context) => replaceDataset(context, nextDataset)),
   };
 }
 

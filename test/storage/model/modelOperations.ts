@@ -111,7 +111,7 @@ async function applySave(simulation: Simulation, operation: OperationOf<'save'>)
     today: TODAY,
     formatter: US_FORMATTERS,
   });
-  if (values) await app.save(projectId, values);
+  if (values) await app.saveProject(projectId, values);
 
   const project = {
     clientId: findClientId(state, clientName) ?? state.clients.length,
@@ -131,7 +131,7 @@ async function applyTransition(
   transition: ProjectTransition,
 ) {
   const project = state.projects[projectId];
-  const { undo, changedProjects } = await app.transition(projectId, transition);
+  const { undo, changedProjects } = await app.transitionProject(projectId, transition);
   const previousInvoicedOn = project.invoicedOn;
 
   if (transition === 'pay' && isModelUnpaid(project)) {
@@ -155,7 +155,7 @@ async function applyTransition(
 
 async function applyDelete({ app, state, pendingUndos }: Simulation, projectId: string) {
   const project = state.projects[projectId];
-  const { undo } = await app.remove(projectId);
+  const { undo } = await app.deleteProject(projectId);
   delete state.projects[projectId];
   const undoModel = () => {
     state.projects[projectId] = { ...project, clientId: resolveClientId(state, project.clientId) };
@@ -174,11 +174,11 @@ async function applyRename({ app, state }: Simulation, { index, name }: Operatio
 
   const targetId = findClientId(state, name) ?? clientId;
   if (targetId === clientId) {
-    await app.rename(getStoredId(clientId), name);
+    await app.renameClient(getStoredId(clientId), name);
     state.clients[clientId].name = name;
     return;
   }
-  await app.merge(getStoredId(clientId), getStoredId(targetId));
+  await app.mergeClients(getStoredId(clientId), getStoredId(targetId));
   state.clients[clientId].mergedIntoId = targetId;
   for (const project of Object.values(state.projects)) {
     if (project.clientId === clientId) project.clientId = targetId;
@@ -187,13 +187,13 @@ async function applyRename({ app, state }: Simulation, { index, name }: Operatio
 
 async function applyRestore({ app, state, pendingUndos, backup }: Simulation) {
   if (!backup) return;
-  // The app dismisses every Undo toast on a restore and on its Undo.
+  // In the app, no other Undo toast outlives a restore or its Undo.
   const replaceState = (nextState: ModelState) => {
     Object.assign(state, cloneState(nextState));
     pendingUndos.length = 0;
   };
   const previousState = cloneState(state);
-  const { undo } = await app.replace(parseBackupText(backup.text).value!);
+  const { undo } = await app.replaceDataset(parseBackupText(backup.text).value!);
   replaceState(backup.state);
   pendingUndos.push({ undo: undo!, undoModel: () => replaceState(previousState) });
 }
@@ -223,7 +223,7 @@ export async function applyOperation(simulation: Simulation, operation: Operatio
       return;
     case 'settings':
       state.paymentTermDays = operation.paymentTermDays;
-      return app.execute((context) =>
+      return app.executeCommand((context) =>
         updateSettings(context, { paymentTermDays: operation.paymentTermDays }),
       );
     case 'undo':
@@ -231,7 +231,7 @@ export async function applyOperation(simulation: Simulation, operation: Operatio
         operation.index % pendingUndos.length,
         1,
       )) {
-        await app.execute(undo);
+        await app.executeCommand(undo);
         undoModel();
       }
   }
