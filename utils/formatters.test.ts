@@ -2,10 +2,10 @@ import { createFormatters } from './formatters';
 
 test('amounts follow the region when it differs from the language’s', () => {
   const { formatAmount } = createFormatters(
-    { languageTag: 'en-US', regionCode: 'DE', decimalSeparator: ',' },
-    'EUR',
+    { languageTag: 'en-US', regionCode: 'IN', decimalSeparator: '.' },
+    'INR',
   );
-  expect(formatAmount(120050)).toContain('1.200,50');
+  expect(formatAmount(123456789)).toBe('₹12,34,567.89');
 });
 
 test('dates are in English, in the region’s field order', () => {

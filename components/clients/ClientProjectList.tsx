@@ -7,7 +7,7 @@ import { sumAmounts } from '@/utils/paymentRules';
 import { selectProjects } from '@/utils/projectFilters';
 import { IconButton } from '../common/IconButton';
 import { SectionHeading } from '../common/SectionHeading';
-import { ListScreen } from '../navigation/ListScreen';
+import { INITIAL_CARD_COUNT, ListScreen } from '../navigation/ListScreen';
 import { ScreenTitleBar } from '../navigation/ScreenTitleBar';
 import { ProjectListItem } from '../projects/ProjectListItem';
 import { ClientTotalsLabel } from './ClientTotalsLabel';
@@ -51,6 +51,8 @@ export function ClientProjectList({ client }: ClientProjectListProps): ReactElem
       }
       subheader={<ClientTotalsLabel client={client} />}
       data={rows}
+      // The first row is a heading.
+      initialNumToRender={INITIAL_CARD_COUNT + 1}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) =>
         'title' in item ? (
