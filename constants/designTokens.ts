@@ -80,6 +80,7 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   chip: 40,
+  chipMaxWidth: 260,
   search: 48,
   field: 52,
   row: 60,

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
-import { space } from '@/constants/designTokens';
+import { durationsMs, space } from '@/constants/designTokens';
 import { TOAST_TIMEOUT_MS } from '@/constants/limits';
 import { ToastContext, type ToastPresenter, type UndoToastRequest } from '@/contexts/ToastContext';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
@@ -11,6 +12,11 @@ import { ToastOverlay } from './ToastOverlay';
 
 // sonner-native evicts toasts beyond this count, which is more than a user can cause in one timeout.
 const MAX_TOAST_COUNT = 20;
+
+const TOAST_ANIMATION = {
+  enter: FadeInDown.duration(durationsMs.short),
+  exit: FadeOut.duration(durationsMs.short),
+};
 
 function showToast(id: string, bannerProps: Omit<ToastBannerProps, 'onTimeout'>): void {
   // The banner owns the timeout, because a tap pauses sonner-native's timer and never resumes it.
@@ -67,6 +73,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         offset={clearance}
         gap={space.sm}
         visibleToasts={MAX_TOAST_COUNT}
+        animation={TOAST_ANIMATION}
         swipeToDismissDirection="left"
         positionerStyle={styles.positioner}
         ToasterOverlayWrapper={ToastOverlay}

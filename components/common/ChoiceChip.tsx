@@ -39,7 +39,7 @@ export function ChoiceChip({ label, surface, onPress, isSelected }: ChoiceChipPr
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: sizes.chipMaxWidth },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',

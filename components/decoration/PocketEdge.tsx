@@ -45,7 +45,12 @@ export function PocketEdge(): ReactElement {
       </Defs>
       <Path d={cardShadow + createOutline(2)} fill={colors.pocketShadow} />
       <Path d={createOutline(0)} fill={colors.canvasRaised} />
-      <Path d={createOutline(0)} fill={`url(#${weaveId})`} stroke={colors.weaveLight} />
+      <Path
+        d={createOutline(0)}
+        fill={`url(#${weaveId})`}
+        stroke={colors.highlight}
+        strokeOpacity={0.7}
+      />
       <StitchPath path={createCurve(2 * RIVET_INSET, top + 11, sizes.pocketDip - 2)} />
       <Path d={createRivets(3.2)} fill={colors.brassDark} stroke={colors.brass} strokeWidth={3} />
       <Path

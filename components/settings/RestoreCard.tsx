@@ -16,7 +16,7 @@ export function RestoreCard(): ReactElement {
       <MessageCard
         icon="folder-open-outline"
         title="Find your backup"
-        message="Look for a file named toolroll-backup and a date."
+        message="Its name starts with toolroll-backup."
       >
         <ActionButton label="Choose a file" isBusy={isPicking} onPress={pickBackup} />
       </MessageCard>

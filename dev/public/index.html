@@ -22,6 +22,9 @@
         margin: 0 auto;
         box-shadow: 0 0 0 100vw #0d0f08;
       }
+      textarea {
+        field-sizing: content;
+      }
       dialog {
         width: 240px;
         padding: 20px;

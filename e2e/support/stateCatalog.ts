@@ -82,7 +82,7 @@ export const STATES: Record<string, [url: string, ...steps: Step[]]> = {
   'active-swipe-commit': [
     SAMPLE,
     SCREENS.active,
-    (page) => startDrag(getCards(page).first(), { x: 220 }),
+    (page) => startDrag(getCards(page).first(), { x: 245 }),
   ],
   'active-undo': [SAMPLE, SCREENS.active, swipeFirstCard(FULL_SWIPE), waitForText(/invoiced$/)],
   'active-write-error': [
