@@ -1,6 +1,4 @@
 export const colors = {
-  transparent: 'transparent',
-
   canvasTop: '#454D31',
   canvas: '#3D452C',
   canvasBottom: '#353C26',

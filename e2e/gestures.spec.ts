@@ -61,7 +61,8 @@ test('a short flick reveals the action and commits nothing', async ({ page }) =>
 
 test('dragging back inside the commit distance commits nothing', async ({ page }) => {
   await openPreview(page, '/active?sample=1');
-  const release = await startDrag(getCards(page), { x: 280 }, { x: 140 });
+  // The last segment is slow, because Swipeable adds the release velocity to the offset.
+  const release = await startDrag(getCards(page), { x: 280 }, { x: 130 }, { x: 142 });
   await release();
   await expect(getButton(page, 'Mark invoiced')).toBeVisible();
   await expect(getCards(page)).toHaveCount(1);
