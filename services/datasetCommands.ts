@@ -1,4 +1,5 @@
 import type { Dataset, Settings } from '@/types/model';
+import { listPayments } from '@/utils/paymentRules';
 import type { CommandContext, CommandResult } from './Command';
 import type { RepositoryTransaction } from './database/ProjectRepository';
 
@@ -23,7 +24,7 @@ export async function readDataset(transaction: RepositoryTransaction): Promise<D
     settings: await requireSettings(transaction),
     clients: await transaction.listClients(),
     projects: joinedProjects.map(({ clientName, payments, ...project }) => project),
-    payments: joinedProjects.flatMap((project) => project.payments),
+    payments: listPayments(joinedProjects),
   };
 }
 

@@ -2,6 +2,7 @@ import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/constants/limits';
 import type { CalendarDate } from '@/types/model';
 import type { ParseResult } from '@/types/parseResult';
 import { listPaymentsInYear } from '@/utils/earnings';
+import { listPayments } from '@/utils/paymentRules';
 import { pluralize } from '@/utils/pluralize';
 import { serializeBackup } from './backup/backupWriter';
 import { serializePaymentsCsv, serializeProjectsCsv, type CsvOptions } from './csvExport';
@@ -78,10 +79,7 @@ export async function createExportFile(
     };
   }
 
-  const payments =
-    year === null
-      ? projects.flatMap((project) => project.payments)
-      : listPaymentsInYear(projects, year);
+  const payments = year === null ? listPayments(projects) : listPaymentsInYear(projects, year);
   const text = serializePaymentsCsv(projects, year, request);
   return {
     value: createCsvFile(

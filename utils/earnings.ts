@@ -1,7 +1,7 @@
 import type { JoinedProject, Payment } from '@/types/model';
 import { countDaysBetween, getMonthIndex, getYear } from './calendarDate';
 import { groupBy } from './groupBy';
-import { getInvoiceDate, getPaidDate, sumAmounts } from './paymentRules';
+import { getInvoiceDate, getPaidDate, listPayments, sumAmounts } from './paymentRules';
 
 export interface ClientEarnings {
   clientId: string;
@@ -13,16 +13,12 @@ export interface ClientEarnings {
 }
 
 export function listPaymentsInYear(projects: JoinedProject[], year: number): Payment[] {
-  return projects
-    .flatMap((project) => project.payments)
-    .filter((payment) => getYear(payment.receivedOn) === year);
+  return listPayments(projects).filter((payment) => getYear(payment.receivedOn) === year);
 }
 
 /** Returns `currentYear` and every year that has a payment, latest first. */
 export function listEarningYears(projects: JoinedProject[], currentYear: number): number[] {
-  const paymentYears = projects.flatMap((project) =>
-    project.payments.map((payment) => getYear(payment.receivedOn)),
-  );
+  const paymentYears = listPayments(projects).map((payment) => getYear(payment.receivedOn));
   return [...new Set([currentYear, ...paymentYears])].sort((left, right) => right - left);
 }
 

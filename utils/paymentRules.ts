@@ -1,4 +1,4 @@
-import type { CalendarDate, CalendarState, JoinedProject, Project } from '@/types/model';
+import type { CalendarDate, CalendarState, JoinedProject, Payment, Project } from '@/types/model';
 import { countDaysBetween } from './calendarDate';
 import { toLocalDate } from './timeZone';
 
@@ -12,6 +12,10 @@ export interface ProjectAmounts extends HasAmount {
 
 export function sumAmounts(items: HasAmount[]): number {
   return items.reduce((sum, item) => sum + item.amountMinor, 0);
+}
+
+export function listPayments(projects: JoinedProject[]): Payment[] {
+  return projects.flatMap((project) => project.payments);
 }
 
 export function getBalance(project: ProjectAmounts): number {

@@ -1,9 +1,10 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { space } from '@/constants/designTokens';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { CanvasScreen } from './CanvasScreen';
+import { scrollContentStyles } from './scrollContentStyles';
 
 /** The number of project cards that fill a screen below its header. */
 export const INITIAL_CARD_COUNT = 5;
@@ -48,11 +49,14 @@ export function ListScreen<Item>({
         testID="list"
         ListHeaderComponent={
           <>
-            <View style={styles.header}>{header}</View>
+            <View style={scrollContentStyles.header}>{header}</View>
             {subheader}
           </>
         }
-        contentContainerStyle={[styles.content, { paddingBottom: clearance + space.md }]}
+        contentContainerStyle={[
+          scrollContentStyles.content,
+          { paddingBottom: clearance + space.md },
+        ]}
         initialNumToRender={INITIAL_CARD_COUNT}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
@@ -68,8 +72,3 @@ export function ListScreen<Item>({
     </CanvasScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg },
-  header: { gap: space.md, paddingBottom: space.md + space.xxs },
-});

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/constants/designTokens';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { CanvasScreen } from './CanvasScreen';
+import { scrollContentStyles } from './scrollContentStyles';
 
 interface ScrollScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -20,10 +21,10 @@ export function ScrollScreen({
   return (
     <CanvasScreen>
       <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[scrollContentStyles.content, { paddingBottom }]}
         showsVerticalScrollIndicator={false}
       >
-        <View style={styles.header}>{header}</View>
+        <View style={scrollContentStyles.header}>{header}</View>
         {children}
       </ScrollView>
       {!!floatingButton && (
@@ -34,7 +35,5 @@ export function ScrollScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg },
-  header: { gap: space.md, paddingBottom: space.md + space.xxs },
   floating: { position: 'absolute', right: space.lg },
 });

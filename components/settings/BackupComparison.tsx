@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, space, colors } from '@/constants/designTokens';
 import { useStoreValue } from '@/contexts/ProjectStoreContext';
 import type { Dataset } from '@/types/model';
+import { listPayments } from '@/utils/paymentRules';
 import { AppText } from '../common/AppText';
 
 const MAX_TEXT_SCALE = 1.2;
@@ -18,7 +19,7 @@ export function BackupComparison({ backup }: BackupComparisonProps): ReactElemen
   const rows = [
     ['Projects', backup.projects.length, projects.length],
     ['Clients', backup.clients.length, new Set(projects.map(({ clientId }) => clientId)).size],
-    ['Payments', backup.payments.length, projects.flatMap(({ payments }) => payments).length],
+    ['Payments', backup.payments.length, listPayments(projects).length],
     ['Currency', backup.settings.currencyCode, settings.currencyCode],
   ] as const;
 
